@@ -1,0 +1,30 @@
+import { STATUS_CODES } from "node:http";
+
+import type { ErrorReply } from "@kerbhound/domain/primitives";
+import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from "@nestjs/common";
+import type { Response } from "express";
+
+import { Refusal } from "./refusal.ts";
+
+function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  // Express and its body parser mark the caller's faults with a status.
+  const status =
+    error instanceof HttpException ? error.getStatus() : (error as { status?: unknown }).status;
+  if (error instanceof Error && typeof status === "number" && status >= 400 && status < 500) {
+    const code = String(STATUS_CODES[status]).toLowerCase().replaceAll(" ", "_");
+    return new Refusal(status, code, error.message);
+  }
+  return new Refusal(500, "server_error", "The server hit a problem. Try again.");
+}
+
+@Catch()
+export class ErrorReplyFilter implements ExceptionFilter {
+  catch(error: unknown, host: ArgumentsHost): void {
+    const response = host.switchToHttp().getResponse<Response>();
+    const { status, code, message, details } = asRefusal(error);
+    // The request's log line carries this as its cause.
+    if (status >= 500) response.err = error instanceof Error ? error : new Error(String(error));
+    response.status(status).json({ error: { code, message, details } } satisfies ErrorReply);
+  }
+}

@@ -1,0 +1,29 @@
+/** Calls a server as the holder of a token or key. */
+export function httpCaller(url: string, token?: string) {
+  async function send(method: string, path: string, body?: unknown, headers = {}) {
+    const response = await fetch(url + path, {
+      method,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { "Content-Type": "application/json" }),
+        ...headers,
+      },
+      body: JSON.stringify(body),
+    });
+    const text = await response.text();
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: text ? JSON.parse(text) : undefined,
+    };
+  }
+  return {
+    token,
+    send,
+    get: (path: string) => send("GET", path),
+    post: (path: string, body?: unknown, headers = {}) => send("POST", path, body, headers),
+    patch: (path: string, body: unknown) => send("PATCH", path, body),
+    /** The same credentials, at another instance. */
+    at: (otherUrl: string) => httpCaller(otherUrl, token),
+  };
+}

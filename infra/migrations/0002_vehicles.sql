@@ -1,0 +1,64 @@
+-- What changes seldom. A change to `stamp` sends the whole record through the live feed.
+CREATE TABLE vehicles (
+  fleet_id uuid NOT NULL REFERENCES fleets,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- Stands for the id in the live feed.
+  key integer NOT NULL,
+  code text NOT NULL,
+  device_id text NOT NULL,
+  model text NOT NULL,
+  mode text NOT NULL DEFAULT 'live'
+    CHECK (mode IN ('live', 'maintenance', 'collect', 'storage', 'retired')),
+  tags text[] NOT NULL DEFAULT '{}',
+  spot_id uuid,
+  version integer NOT NULL DEFAULT 1,
+  -- The last change to live mode or release into a spot. Registration is neither.
+  went_live_at timestamptz,
+  -- Copies for the feed: when its hold expires, and the kinds of its open findings.
+  held_until timestamptz,
+  flags text[] NOT NULL DEFAULT '{}',
+  stamp bigint NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (fleet_id, id),
+  UNIQUE (fleet_id, key),
+  UNIQUE (fleet_id, code),
+  UNIQUE (fleet_id, device_id)
+);
+CREATE INDEX ON vehicles (fleet_id, stamp);
+
+-- What reports change, one row a vehicle. Nothing that changes is indexed, and pages keep room,
+-- so that an update stays in its page and touches no index.
+CREATE TABLE vehicle_telemetry (
+  fleet_id uuid NOT NULL,
+  vehicle_id uuid NOT NULL,
+  stamp bigint NOT NULL,
+  first_seen_at timestamptz,
+  last_seen_at timestamptz,
+  lat double precision,
+  lng double precision,
+  fix_at timestamptz,
+  range_km double precision,
+  battery_pct smallint,
+  in_trip boolean NOT NULL DEFAULT false,
+  alarm_on boolean,
+  tipped_over boolean,
+  PRIMARY KEY (fleet_id, vehicle_id),
+  FOREIGN KEY (fleet_id, vehicle_id) REFERENCES vehicles
+) WITH (fillfactor = 80);
+
+CREATE TABLE trips (
+  fleet_id uuid NOT NULL,
+  -- The sender's own id.
+  id text NOT NULL,
+  vehicle_id uuid NOT NULL,
+  started_at timestamptz NOT NULL,
+  start_lat double precision,
+  start_lng double precision,
+  ended_at timestamptz,
+  end_lat double precision,
+  end_lng double precision,
+  distance_km double precision,
+  PRIMARY KEY (fleet_id, id),
+  FOREIGN KEY (fleet_id, vehicle_id) REFERENCES vehicles
+);
+CREATE INDEX ON trips (fleet_id, vehicle_id, started_at DESC);

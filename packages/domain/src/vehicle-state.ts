@@ -1,0 +1,34 @@
+import { MINUTE_MS } from "./durations.ts";
+import type { VehicleState } from "./vehicle.ts";
+
+/** What is stored of a vehicle. Its state is derived from these, so time alone can change it. */
+export interface StateFacts {
+  lastSeenMs: number | null;
+  /** True while its latest trip has no end, even when it shows as offline. */
+  inTrip: boolean;
+  alarmOn: boolean;
+  heldUntilMs: number | null;
+}
+
+export function isOffline(
+  lastSeenMs: number | null,
+  nowMs: number,
+  offlineAfterMin: number,
+): boolean {
+  return lastSeenMs === null || nowMs - lastSeenMs > offlineAfterMin * MINUTE_MS;
+}
+
+export function deriveState(
+  facts: StateFacts,
+  nowMs: number,
+  offlineAfterMin: number,
+): VehicleState {
+  if (isOffline(facts.lastSeenMs, nowMs, offlineAfterMin)) return "offline";
+  if (facts.inTrip) return "in_trip";
+  if (facts.alarmOn) return "alarm";
+  return facts.heldUntilMs !== null && facts.heldUntilMs > nowMs ? "reserved" : "available";
+}
+
+export function isLowBattery(batteryPct: number | null, batteryLowPct: number): boolean {
+  return batteryPct !== null && batteryPct < batteryLowPct;
+}
