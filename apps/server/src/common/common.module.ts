@@ -5,6 +5,7 @@ import { SETTINGS, type Settings } from "../config/settings.ts";
 import { AccessGuard } from "./access/access.guard.ts";
 import { AccessRepository } from "./access/access.repository.ts";
 import { BackgroundWork } from "./background/background-work.ts";
+import { JsonBodyInterceptor } from "./bodies/json-body.interceptor.ts";
 import { Postgres } from "./database/postgres.ts";
 import { ErrorReplyFilter } from "./errors/error-reply.filter.ts";
 import { inputPipe } from "./errors/input.pipe.ts";
@@ -24,6 +25,8 @@ export class CommonModule {
         { provide: SETTINGS, useValue: settings },
         { provide: LOG, useValue: log },
         { provide: APP_GUARD, useClass: AccessGuard },
+        // In this order, so that no transaction stays open while a slow phone uploads.
+        { provide: APP_INTERCEPTOR, useClass: JsonBodyInterceptor },
         { provide: APP_INTERCEPTOR, useClass: OperatorWriteInterceptor },
         { provide: APP_PIPE, useValue: inputPipe },
         { provide: APP_FILTER, useClass: ErrorReplyFilter },

@@ -17,4 +17,4 @@ export interface GatewayCaller {
 
 export type AnyCaller = OperatorCaller | GatewayCaller;
 
-export type CallerRequest = Request & { caller?: AnyCaller };
+export type CallerRequest = Request & { caller?: AnyCaller; rawBody?: Buffer };

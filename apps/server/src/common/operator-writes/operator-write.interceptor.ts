@@ -1,4 +1,4 @@
-import { hash } from "node:crypto";
+import { createHash } from "node:crypto";
 
 import {
   Injectable,
@@ -55,10 +55,10 @@ export class OperatorWriteInterceptor implements NestInterceptor {
     if (key.length > LONGEST_KEY)
       throw invalidInput(`An Idempotency-Key has at most ${LONGEST_KEY} characters`);
 
-    const requestHash = hash(
-      "sha256",
-      JSON.stringify([request.method, request.path, request.body]),
-    );
+    const requestHash = createHash("sha256")
+      .update(`${request.method} ${request.path} `)
+      .update(request.rawBody ?? "")
+      .digest("hex");
     const earlier = await this.replies.claim(caller, key, requestHash);
     if (earlier) {
       if (earlier.requestHash === requestHash) return earlier.reply;
