@@ -1,0 +1,51 @@
+import type { Position } from "@kerbhound/domain/geo";
+import type { Role } from "@kerbhound/domain/operator";
+import { Router } from "express";
+
+import { readChicagoTiles } from "../fleets/chicago-tiles.ts";
+import type { Inbox } from "./inbox.ts";
+import type { PushRelay } from "./push-relay.ts";
+
+const MAILS_SHOWN = 20;
+
+export interface Login {
+  email: string;
+  name: string;
+  role: Role;
+}
+
+export interface DevInfo {
+  fleetName: string;
+  logins: readonly Login[];
+  /** Where the dev user stands. */
+  location: Position;
+}
+
+export interface DevSources {
+  info: () => DevInfo;
+  inbox: Inbox;
+  relay: PushRelay;
+}
+
+/** What the dev entries read, in place of a phone's mail app, push service and map tiles. */
+export function devRoutes({ info, inbox, relay }: DevSources): Router {
+  const tiles = readChicagoTiles();
+  return Router()
+    .get("/info", (_request, response) => response.json(info()))
+    .get("/mail", (_request, response) =>
+      response.json({ items: inbox.mails.slice(-MAILS_SHOWN).reverse() }),
+    )
+    .get("/pushes", ({ query }, response) => {
+      const items = relay.pushes
+        .filter(({ id, token }) => token === query.token && id > Number(query.after ?? 0))
+        .map(({ token, ...push }) => push);
+      response.json({ items });
+    })
+    .get("/tiles/:name.mvt", ({ params }, response) =>
+      response
+        .type("application/vnd.mapbox-vector-tile")
+        .set("Cache-Control", "max-age=86400")
+        .send(tiles.get(params.name) ?? Buffer.alloc(0)),
+    )
+    .use((_request, response) => response.sendStatus(404));
+}
