@@ -35,4 +35,6 @@ export interface LiveFleet {
   offlineAfterMin: number;
   /** Ordered by key. A poll that changes no vehicle keeps the same array. */
   vehicles: readonly LiveVehicle[];
+  /** Set while a vehicle is unreadable: when to ask for the whole fleet again. */
+  repairAtMs?: number;
 }
