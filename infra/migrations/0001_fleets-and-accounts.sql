@@ -62,3 +62,27 @@ CREATE TABLE stored_replies (
   PRIMARY KEY (fleet_id, operator_id, key),
   FOREIGN KEY (fleet_id, operator_id) REFERENCES operators
 );
+
+-- Codes not yet used. `requester` is the network that asked.
+CREATE TABLE sign_in_codes (
+  fleet_id uuid NOT NULL,
+  operator_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  code_hash text NOT NULL,
+  requester text NOT NULL,
+  -- False until the mail server has taken the message.
+  sent boolean NOT NULL DEFAULT false,
+  created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+  PRIMARY KEY (fleet_id, operator_id, id),
+  FOREIGN KEY (fleet_id, operator_id) REFERENCES operators
+);
+
+CREATE TABLE wrong_guesses (
+  fleet_id uuid NOT NULL,
+  operator_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  requester text NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (fleet_id, operator_id, id),
+  FOREIGN KEY (fleet_id, operator_id) REFERENCES operators
+);

@@ -1,14 +1,22 @@
-import { randomUUID } from "node:crypto";
-
+import { SECOND_MS } from "@kerbhound/domain/durations";
 import { NestFactory } from "@nestjs/core";
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import compression from "compression";
 import helmet from "helmet";
-import { pinoHttp } from "pino-http";
 
 import type { Log } from "./common/logging/log.ts";
+import { requestLog } from "./common/logging/request-log.ts";
 import type { Settings } from "./config/settings.ts";
 import { ServerModule } from "./server.module.ts";
+
+/** The server sends data and never a page, so a browser may load nothing on its behalf. */
+const NO_CONTENT_ALLOWED = {
+  useDefaults: false,
+  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+};
+
+/** Longer than a load balancer's usual minute, so that it never reuses a closing connection. */
+const KEEP_ALIVE_MS = 75 * SECOND_MS;
 
 /** Listens on a migrated database. Background work is started apart, by the entry. */
 export async function startHttpServer(
@@ -23,12 +31,9 @@ export async function startHttpServer(
     routeResolutionStrategy: "specificity",
   });
   app.set("etag", false);
-  app.use(
-    pinoHttp({ logger: log, genReqId: () => randomUUID(), redact: ["req.headers"] }),
-    helmet(),
-    compression(),
-  );
-  app.useBodyParser("json", { limit: "5mb" });
+  app.set("trust proxy", settings.TRUST_PROXY);
+  app.use(requestLog(log), helmet({ contentSecurityPolicy: NO_CONTENT_ALLOWED }), compression());
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   await app.listen(settings.PORT, settings.HOST);
   return app;
 }

@@ -2,6 +2,7 @@ import { pino } from "pino";
 
 import { BackgroundWork } from "./common/background/background-work.ts";
 import { migrate } from "./common/database/migrate.ts";
+import { explainError } from "./common/errors/explain-error.ts";
 import { readSettings } from "./config/settings.ts";
 import { startHttpServer } from "./http-server.ts";
 
@@ -10,10 +11,10 @@ try {
   const log = pino({ level: settings.LOG_LEVEL });
   await migrate(settings.DATABASE_URL, log);
   const app = await startHttpServer(settings, log);
-  app.enableShutdownHooks();
+  app.enableShutdownHooks(["SIGTERM", "SIGINT"], { useProcessExit: true });
   await app.get(BackgroundWork).start();
   log.info({ url: await app.getUrl() }, "Kerbhound is listening");
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(explainError(error));
   process.exit(1);
 }

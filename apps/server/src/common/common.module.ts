@@ -1,7 +1,7 @@
 import { Module, type DynamicModule } from "@nestjs/common";
 import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from "@nestjs/core";
 
-import { SETTINGS, type Settings } from "../config/settings.ts";
+import { SETTINGS, type CoreSettings } from "../config/settings.ts";
 import { AccessGuard } from "./access/access.guard.ts";
 import { AccessRepository } from "./access/access.repository.ts";
 import { BackgroundWork } from "./background/background-work.ts";
@@ -17,7 +17,7 @@ import { StoredRepliesRepository } from "./operator-writes/stored-replies.reposi
 
 @Module({})
 export class CommonModule {
-  static with(settings: Settings, log: Log): DynamicModule {
+  static with(settings: CoreSettings, log: Log): DynamicModule {
     return {
       module: CommonModule,
       global: true,

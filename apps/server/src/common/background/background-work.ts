@@ -1,7 +1,7 @@
 import { Inject, Injectable, type BeforeApplicationShutdown } from "@nestjs/common";
 import { parseCronItems, run, type CronItem, type Runner, type TaskList } from "graphile-worker";
 
-import { SETTINGS, type Settings } from "../../config/settings.ts";
+import { SETTINGS, type CoreSettings } from "../../config/settings.ts";
 import { Postgres } from "../database/postgres.ts";
 import { LOG, type Log } from "../logging/log.ts";
 import { workerLogger } from "./worker-logger.ts";
@@ -21,7 +21,7 @@ export class BackgroundWork implements BeforeApplicationShutdown {
 
   constructor(
     private readonly postgres: Postgres,
-    @Inject(SETTINGS) private readonly settings: Settings,
+    @Inject(SETTINGS) private readonly settings: CoreSettings,
     @Inject(LOG) private readonly log: Log,
   ) {}
 

@@ -1,10 +1,12 @@
 import { AsyncLocalStorage } from "node:async_hooks";
 
+import { MINUTE_MS, SECOND_MS } from "@kerbhound/domain/durations";
 import { Inject, Injectable, type OnApplicationShutdown } from "@nestjs/common";
 import pg from "pg";
 
-import { SETTINGS, type Settings } from "../../config/settings.ts";
+import { SETTINGS, type CoreSettings } from "../../config/settings.ts";
 import { LOG, type Log } from "../logging/log.ts";
+import { rethrowFromDriver } from "./database-away.ts";
 
 /** Rows come back as the API sends them: times as ISO text, big integers as numbers. */
 function wireTypes(): pg.TypeOverrides {
@@ -24,12 +26,17 @@ export class Postgres implements OnApplicationShutdown {
   private readonly pool: pg.Pool;
   private readonly openTransaction = new AsyncLocalStorage<pg.PoolClient>();
 
-  constructor(@Inject(SETTINGS) settings: Settings, @Inject(LOG) log: Log) {
+  constructor(@Inject(SETTINGS) settings: CoreSettings, @Inject(LOG) log: Log) {
     this.pool = new pg.Pool({
       connectionString: settings.DATABASE_URL,
       application_name: "kerbhound",
-      connectionTimeoutMillis: 5000,
+      connectionTimeoutMillis: 5 * SECOND_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10 * SECOND_MS,
+      // A network that drops packets in silence would otherwise hold a connection for many minutes,
+      query_timeout: MINUTE_MS,
+      // and an instance cut off in mid-write would hold its fleet's counter.
+      idle_in_transaction_session_timeout: MINUTE_MS,
       types: wireTypes(),
     });
     // A lost connection emits an error, idle or lent out, and one unheard ends the process.
@@ -52,7 +59,7 @@ export class Postgres implements OnApplicationShutdown {
   ): Promise<Row[]> {
     const connection = this.openTransaction.getStore() ?? this.pool;
     const query = typeof statement === "string" ? { text: statement } : statement;
-    return (await connection.query<Row>({ ...query, values })).rows;
+    return (await connection.query<Row>({ ...query, values }).catch(rethrowFromDriver)).rows;
   }
 
   async first<Row extends pg.QueryResultRow>(
@@ -75,12 +82,14 @@ export class Postgres implements OnApplicationShutdown {
   /** Every query made by `work` joins the transaction, as does a nested call. */
   async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.inTransaction) return work();
-    const client = await this.pool.connect();
+    const client = await this.pool.connect().catch(rethrowFromDriver);
     let broken = false;
     try {
-      await client.query("BEGIN");
+      await client.query("BEGIN").catch(rethrowFromDriver);
       const result = await this.openTransaction.run(client, work);
-      await client.query("COMMIT");
+      const { command } = await client.query("COMMIT").catch(rethrowFromDriver);
+      // After a statement has failed, PostgreSQL answers COMMIT by rolling back, with no error.
+      if (command !== "COMMIT") throw new Error("A transaction went on after a failed statement");
       return result;
     } catch (error) {
       await client.query("ROLLBACK").catch(() => (broken = true));

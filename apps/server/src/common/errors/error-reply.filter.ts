@@ -25,6 +25,11 @@ export class ErrorReplyFilter implements ExceptionFilter {
     const { status, code, message, details } = asRefusal(error);
     // The request's log line carries this as its cause.
     if (status >= 500) response.err = error instanceof Error ? error : new Error(String(error));
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    if (status === 401) response.setHeader("WWW-Authenticate", "Bearer");
     response.status(status).json({ error: { code, message, details } } satisfies ErrorReply);
   }
 }

@@ -26,3 +26,8 @@ export function conflict(code: string, message: string, details?: unknown): Refu
 export function invalidInput(message: string, details?: unknown): Refusal {
   return new Refusal(400, "invalid_input", message, details);
 }
+
+/** Something that the server depends on is away. `cause` is logged, and never sent. */
+export function unavailable(code: string, message: string, cause: unknown): Refusal {
+  return Object.assign(new Refusal(503, code, message), { cause });
+}

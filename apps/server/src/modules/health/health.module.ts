@@ -1,4 +1,7 @@
 import { Module } from "@nestjs/common";
 
-@Module({})
+import { HealthCheckController } from "./health.controller.ts";
+import { HealthCheckRepository } from "./health.repository.ts";
+
+@Module({ controllers: [HealthCheckController], providers: [HealthCheckRepository] })
 export class HealthCheckModule {}
