@@ -15,7 +15,7 @@ import { createTestFleet } from "./test-fleet.ts";
  */
 export async function startTestServer(environment = {}) {
   const database = await createScratchDatabase();
-  const settings = readSettings({
+  const settings = {
     DATABASE_URL: database.url,
     // Never dialled: a test that sends mail starts an inbox and names it.
     SMTP_URL: "smtp://127.0.0.1",
@@ -23,15 +23,15 @@ export async function startTestServer(environment = {}) {
     AUTH_SECRET: "a secret that only the tests ever use",
     PORT: "0",
     ...environment,
-  });
+  };
   const log = pino({ level: process.env.LOG_LEVEL ?? "silent" });
   await migrate(database.url, log);
   const pool = new pg.Pool({ connectionString: database.url, max: 2 }).on("error", () => {});
   const sql = async (text: string, values = []) => (await pool.query(text, values)).rows;
 
   const apps = [];
-  async function addInstance() {
-    const app = await startHttpServer(settings, log);
+  async function addInstance(ownEnvironment = {}, ownLog = log) {
+    const app = await startHttpServer(readSettings({ ...settings, ...ownEnvironment }), ownLog);
     apps.push(app);
     return { app, url: await app.getUrl() };
   }

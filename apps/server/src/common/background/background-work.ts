@@ -1,8 +1,12 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { SECOND_MS } from "@kerbhound/domain/durations";
 import { Inject, Injectable, type BeforeApplicationShutdown } from "@nestjs/common";
 import { parseCronItems, run, type CronItem, type Runner, type TaskList } from "graphile-worker";
 
 import { SETTINGS, type CoreSettings } from "../../config/settings.ts";
 import { Postgres } from "../database/postgres.ts";
+import { explainError } from "../errors/explain-error.ts";
 import { LOG, type Log } from "../logging/log.ts";
 import { workerLogger } from "./worker-logger.ts";
 
@@ -12,12 +16,16 @@ interface EnqueueOptions {
   maxAttempts?: number;
 }
 
+const RESTART_AFTER_MS = 2 * SECOND_MS;
+const LONGEST_STOP_MS = 5 * SECOND_MS;
+
 /** Scheduled and retried work. Each job runs once, on whichever instance takes it. */
 @Injectable()
 export class BackgroundWork implements BeforeApplicationShutdown {
   private readonly handlers: TaskList = {};
   private readonly schedules: CronItem[] = [];
   private runner: Runner | undefined;
+  private stopping = false;
 
   constructor(
     private readonly postgres: Postgres,
@@ -57,10 +65,25 @@ export class BackgroundWork implements BeforeApplicationShutdown {
       maxPoolSize: 4,
       noHandleSignals: true,
       logger: workerLogger(this.log),
+      // Unbatched, failing to record a job's end is an unhandled rejection, which ends the process.
+      // Batched, it only stops the runner.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
+    const restart = (cause: unknown): Promise<void> => this.restart(cause);
+    void this.runner.promise.then(restart, restart);
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
+    this.stopping = true;
+    // A runner that has stopped already rejects, and one that has lost its database can hang.
+    const stopped = this.runner?.stop().catch(() => {});
+    await Promise.race([stopped, sleep(LONGEST_STOP_MS, undefined, { ref: false })]);
+  }
+
+  private async restart(cause: unknown): Promise<void> {
+    await sleep(RESTART_AFTER_MS, undefined, { ref: false });
+    if (this.stopping) return;
+    this.log.warn({ cause: cause && explainError(cause) }, "Starting background work again");
+    this.start().catch((error: unknown) => this.restart(error));
   }
 }

@@ -1,0 +1,81 @@
+import { createServer } from "node:net";
+import { text } from "node:stream/consumers";
+
+import { listen } from "@kerbhound/dev-stack/listen";
+import { createTransport } from "nodemailer";
+import { SMTPServer } from "smtp-server";
+import { expect, onTestFinished, test } from "vitest";
+
+import { smtpOptions } from "../src/modules/mail/smtp-options.ts";
+import { startProcess } from "./support/server-processes.ts";
+import { startSignInServer } from "./support/sign-in-server.ts";
+
+const { server, inbox, newAccount } = await startSignInServer();
+const MAIL_FAILED = { status: 503, body: { error: { code: "mail_failed" } } };
+
+async function processMailingTo(mailServer, credentials = "") {
+  const port = await listen(mailServer);
+  onTestFinished(() => void mailServer.close());
+  return startProcess(server.database.url, { SMTP_URL: `smtp://${credentials}127.0.0.1:${port}` });
+}
+
+test("a failed send is a clear error that spoils no code and uses no allowance", async () => {
+  const { url } = await processMailingTo(createServer((socket) => socket.resetAndDestroy()));
+  const account = await newAccount();
+  const code = await account.getCode();
+  for (let attempt = 0; attempt < 6; attempt++) {
+    expect(await account.askForCode({ at: url })).toMatchObject(MAIL_FAILED);
+  }
+  expect((await account.verify(code)).status).toBe(200);
+});
+
+test("a hanging mail server holds up nothing else, and is given up on", async () => {
+  const hanging = [];
+  const { url } = await processMailingTo(
+    createServer((socket) => hanging.push(socket.on("error", () => {}))),
+  );
+  const fleet = await server.createFleet();
+  // More than the server has database connections.
+  const accounts = await Promise.all(Array.from({ length: 25 }, () => newAccount(fleet)));
+  const asking = accounts.map((account) => account.askForCode({ at: url }));
+  await expect.poll(() => hanging.length).toBe(25);
+
+  const firstReply = await Promise.race([...asking, fleet.operator.at(url).get("/me")]);
+  expect(firstReply.status).toBe(200);
+  for (const reply of await Promise.all(asking)) expect(reply).toMatchObject(MAIL_FAILED);
+});
+
+test("the log gives a mail server's refusal, without the code that it quotes", async () => {
+  let login, code;
+  const refusing = new SMTPServer({
+    allowInsecureAuth: true,
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, _session, done) => {
+      login = [username, password];
+      done(null, { user: username });
+    },
+    onData: async (message, _session, done) => {
+      code = /Subject: (\d+)/.exec(await text(message))[1];
+      done(new Error(`Spam: ${code} is your Kerbhound code`));
+    },
+  }).on("error", () => {});
+  const { url, lines } = await processMailingTo(refusing.server, "me%40example.com:p%2Fw@");
+
+  expect(await (await newAccount()).askForCode({ at: url })).toMatchObject(MAIL_FAILED);
+  expect(login).toEqual(["me@example.com", "p/w"]);
+  await expect.poll(() => lines.join()).toContain("Spam: [code] is your Kerbhound code");
+  expect(lines.join()).not.toContain(`${code} is`);
+});
+
+test("nothing goes to another host that offers no TLS, whatever the address asks", async () => {
+  const options = smtpOptions("smtp://mail.example.com?ignoreTLS=true&requireTLS=false");
+  // The options for a distant host, aimed at the inbox on loopback.
+  const transport = createTransport({
+    ...options,
+    host: "127.0.0.1",
+    port: new URL(inbox.url).port,
+  });
+  const sending = transport.sendMail({ from: "a@example.com", to: "b@example.com", text: "code" });
+  await expect(sending).rejects.toMatchObject({ code: "ETLS" });
+});
