@@ -6,6 +6,7 @@ import helmet from "helmet";
 
 import type { Log } from "./common/logging/log.ts";
 import { requestLog } from "./common/logging/request-log.ts";
+import { serveOpenApi } from "./common/open-api.ts";
 import type { Settings } from "./config/settings.ts";
 import { ServerModule } from "./server.module.ts";
 
@@ -33,6 +34,7 @@ export async function startHttpServer(
   app.set("etag", false);
   app.set("trust proxy", settings.TRUST_PROXY);
   app.use(requestLog(log), helmet({ contentSecurityPolicy: NO_CONTENT_ALLOWED }), compression());
+  serveOpenApi(app);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   await app.listen(settings.PORT, settings.HOST);
   return app;

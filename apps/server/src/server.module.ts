@@ -1,4 +1,5 @@
 import { Module, type DynamicModule } from "@nestjs/common";
+import { DiscoveryModule } from "@nestjs/core";
 
 import { CommonModule } from "./common/common.module.ts";
 import type { Log } from "./common/logging/log.ts";
@@ -23,6 +24,7 @@ import { VehiclesModule } from "./modules/vehicles/vehicles.module.ts";
     AccountsModule,
     AnalysisModule,
     BulkJobsModule,
+    DiscoveryModule,
     FeedModule,
     GatewayModule,
     HealthCheckModule,

@@ -1,5 +1,6 @@
 import { fileURLToPath } from "node:url";
 
+import { SECOND_MS } from "@kerbhound/domain/durations";
 import { runMigrations } from "graphile-worker";
 import { runner } from "node-pg-migrate";
 
@@ -10,14 +11,18 @@ const MIGRATIONS = fileURLToPath(new URL("../../../../../infra/migrations", impo
 
 /** Safe when several instances start together: one migrates and the others wait. */
 export async function migrate(databaseUrl: string, log: Log): Promise<void> {
-  await runner({
-    databaseUrl,
-    dir: MIGRATIONS,
-    direction: "up",
-    migrationsTable: "migrations",
-    advisoryLockMode: "wait",
-    singleTransaction: true,
-    log: (message) => log.debug(message),
-  });
-  await runMigrations({ connectionString: databaseUrl, logger: workerLogger(log) });
+  try {
+    await runner({
+      databaseUrl: { connectionString: databaseUrl, connectionTimeoutMillis: 10 * SECOND_MS },
+      dir: MIGRATIONS,
+      direction: "up",
+      migrationsTable: "migrations",
+      advisoryLockMode: "wait",
+      singleTransaction: true,
+      log: (message) => log.debug(message),
+    });
+    await runMigrations({ connectionString: databaseUrl, logger: workerLogger(log) });
+  } catch (cause) {
+    throw new Error("Could not prepare the database that DATABASE_URL names", { cause });
+  }
 }

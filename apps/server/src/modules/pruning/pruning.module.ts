@@ -1,4 +1,7 @@
 import { Module } from "@nestjs/common";
 
-@Module({})
+import { PruningRepository } from "./pruning.repository.ts";
+import { PruningService } from "./pruning.service.ts";
+
+@Module({ providers: [PruningRepository, PruningService] })
 export class PruningModule {}
