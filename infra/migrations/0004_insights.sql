@@ -59,9 +59,12 @@ CREATE TABLE rider_events (
 CREATE INDEX ON rider_events (fleet_id, kind, at);
 
 -- For counting an hour's starts, and for finding the starts near a place by squares of 0.001°.
-CREATE INDEX trips_by_start_time ON trips (fleet_id, started_at);
+-- On plain started_at, the first would tempt the planner when it seeks one vehicle's last trip.
+CREATE INDEX trips_by_start_hour ON trips (fleet_id, date_bin('1 hour', started_at, 'epoch'))
+  WHERE start_lat IS NOT NULL;
 CREATE INDEX trips_by_start_square
-  ON trips (fleet_id, (floor(start_lat * 1000)::int), (floor(start_lng * 1000)::int), started_at);
+  ON trips (fleet_id, (floor(start_lat * 1000)::int), (floor(start_lng * 1000)::int), started_at)
+  WHERE start_lng IS NOT NULL;
 
 -- Trip starts by H3 cell, one row an hour, so that a run need not read weeks of trips.
 CREATE TABLE hourly_starts (
@@ -84,7 +87,7 @@ CREATE INDEX ON uncounted_hours (fleet_id, hour);
 CREATE FUNCTION note_added_starts() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO uncounted_hours
-  SELECT DISTINCT fleet_id, date_trunc('hour', started_at, 'UTC') FROM added;
+  SELECT DISTINCT fleet_id, date_bin('1 hour', started_at, 'epoch') FROM added;
   RETURN NULL;
 END $$;
 CREATE TRIGGER note_added_starts AFTER INSERT ON trips REFERENCING NEW TABLE AS added
@@ -93,7 +96,7 @@ CREATE TRIGGER note_added_starts AFTER INSERT ON trips REFERENCING NEW TABLE AS 
 CREATE FUNCTION note_changed_start() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO uncounted_hours
-  SELECT DISTINCT NEW.fleet_id, date_trunc('hour', started_at, 'UTC')
+  SELECT DISTINCT NEW.fleet_id, date_bin('1 hour', started_at, 'epoch')
   FROM unnest(ARRAY[OLD.started_at, NEW.started_at]) started_at;
   RETURN NULL;
 END $$;

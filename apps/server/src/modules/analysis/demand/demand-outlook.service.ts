@@ -1,0 +1,94 @@
+import { tzOffset } from "@date-fns/tz";
+import { HOUR_MS, MINUTE_MS } from "@kerbhound/domain/durations";
+import { Injectable } from "@nestjs/common";
+
+import { Postgres } from "../../../common/database/postgres.ts";
+import type { FleetMoment } from "../analysis.types.ts";
+import { eachUnhurried, mapUnhurried } from "../unhurried.ts";
+import {
+  cellAt,
+  CHART_HOURS,
+  CHART_HOURS_BEFORE,
+  HISTORY_MS,
+  type DemandOutlook,
+} from "./demand-cells.ts";
+import { DemandForecaster } from "./demand-forecaster.ts";
+import { HourlyStartsRepository, type CellStarts } from "./hourly-starts.repository.ts";
+
+const FEWEST_DAYS_OF_HISTORY = 7;
+
+function wallClockHour(ms: number, timezone: string): number {
+  return Math.floor((ms + tzOffset(timezone, new Date(ms)) * MINUTE_MS) / HOUR_MS);
+}
+
+@Injectable()
+export class DemandOutlookService {
+  /** A forecast stands until the clock moves its window or a late trip changes its history. */
+  private readonly latest = new Map<string, { basis: string; outlook: DemandOutlook | null }>();
+
+  constructor(
+    private readonly postgres: Postgres,
+    private readonly hourly: HourlyStartsRepository,
+  ) {}
+
+  /** The rides to expect from the nearest whole hour on. Null with too little history. */
+  async get(fleet: FleetMoment): Promise<DemandOutlook | null> {
+    while (await this.recountSomeHours(fleet));
+
+    const thisHour = new Date(Math.floor(fleet.nowMs / HOUR_MS) * HOUR_MS);
+    const windowStartMs = Math.round(fleet.nowMs / HOUR_MS) * HOUR_MS;
+    const revision = await this.hourly.latestRevision(fleet.id, thisHour);
+    const basis = JSON.stringify([thisHour, windowStartMs, revision, fleet.timezone]);
+    const latest = this.latest.get(fleet.id);
+    if (latest?.basis === basis) return latest.outlook;
+
+    const outlook = await this.forecast(fleet, thisHour, windowStartMs);
+    this.latest.set(fleet.id, { basis, outlook });
+    return outlook;
+  }
+
+  /** False when none was left to count. */
+  private recountSomeHours({ id: fleetId, nowMs }: FleetMoment): Promise<boolean> {
+    return this.postgres.transaction(async () => {
+      const hours = await this.hourly.takeUncounted(fleetId, new Date(nowMs - HISTORY_MS));
+      for (const hour of hours) {
+        const cells = new Map<string, CellStarts>();
+        await eachUnhurried(await this.hourly.listStartPlaces(fleetId, hour), (place) => {
+          const cell = cellAt(place);
+          const counted = cells.get(cell);
+          if (counted) counted[1] += place.starts;
+          else cells.set(cell, [cell, place.starts, place.lat, place.lng]);
+        });
+        await this.hourly.store(fleetId, { hour, cells: [...cells.values()] });
+      }
+      return hours.length > 0;
+    });
+  }
+
+  private async forecast(
+    { id: fleetId, timezone }: FleetMoment,
+    thisHour: Date,
+    windowStartMs: number,
+  ): Promise<DemandOutlook | null> {
+    const forecaster = new DemandForecaster(wallClockHour(thisHour.getTime(), timezone));
+    const busiest = new Map<string, CellStarts>();
+    for await (const { hour, cells } of this.hourly.hoursBefore(fleetId, thisHour)) {
+      const localHour = wallClockHour(Date.parse(hour), timezone);
+      for (const counted of cells) {
+        const [cell, starts] = counted;
+        forecaster.learn(localHour, cell, starts);
+        if (starts >= (busiest.get(cell)?.[1] ?? 0)) busiest.set(cell, counted);
+      }
+    }
+    if (forecaster.daysOfHistory < FEWEST_DAYS_OF_HISTORY) return null;
+
+    const hours = Array.from({ length: CHART_HOURS }, (_, at) =>
+      wallClockHour(windowStartMs + (at - CHART_HOURS_BEFORE) * HOUR_MS, timezone),
+    );
+    const cells = await mapUnhurried(forecaster.forecast(hours), ([cell, rides]) => {
+      const [, , lat, lng] = busiest.get(cell)!;
+      return [cell, { lat, lng, rides }] as const;
+    });
+    return { windowStartMs, cells: new Map(cells) };
+  }
+}

@@ -1,0 +1,83 @@
+import type { Position } from "@kerbhound/domain/geo";
+import { Injectable } from "@nestjs/common";
+
+import { Postgres } from "../../../common/database/postgres.ts";
+
+const HOURS_AT_ONCE = 24;
+
+/** A cell's starts in one hour, and the place where most of them were. */
+export type CellStarts = [cell: string, starts: number, lat: number, lng: number];
+
+interface CountedHour {
+  hour: string;
+  cells: CellStarts[];
+}
+
+@Injectable()
+export class HourlyStartsRepository {
+  constructor(private readonly postgres: Postgres) {}
+
+  /**
+   * Takes some of the hours whose trips have changed, and forgets all before `oldest`. Call in a
+   * transaction: it locks out other counters, which could store an older count over a newer one.
+   */
+  async takeUncounted(fleetId: string, oldest: Date): Promise<string[]> {
+    await this.postgres.rows("SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", [
+      `hourly-starts ${fleetId}`,
+    ]);
+    const taken = await this.postgres.rows<{ hour: string }>(
+      `WITH forgotten AS (DELETE FROM hourly_starts WHERE fleet_id = $1 AND hour < $2),
+       taken AS (
+         DELETE FROM uncounted_hours WHERE fleet_id = $1 AND hour < (
+           SELECT coalesce(min(hour), $2) + interval '${HOURS_AT_ONCE} hours'
+           FROM uncounted_hours WHERE fleet_id = $1 AND hour >= $2
+         ) RETURNING hour
+       )
+       SELECT DISTINCT hour FROM taken WHERE hour >= $2`,
+      [fleetId, oldest],
+    );
+    return taken.map(({ hour }) => hour);
+  }
+
+  /** An hour's starts by squares of about 10 m, the busiest first. */
+  listStartPlaces(fleetId: string, hour: string): Promise<(Position & { starts: number })[]> {
+    return this.postgres.rows(
+      `SELECT round(avg(start_lat) * 1e5) / 1e5 AS lat, round(avg(start_lng) * 1e5) / 1e5 AS lng,
+         count(*) AS starts
+       FROM trips
+       WHERE fleet_id = $1 AND date_bin('1 hour', started_at, 'epoch') = $2 AND start_lat IS NOT NULL
+       GROUP BY floor(start_lat * 1e4), floor(start_lng * 1e4) ORDER BY starts DESC, lat, lng`,
+      [fleetId, hour],
+    );
+  }
+
+  async store(fleetId: string, { hour, cells }: CountedHour): Promise<void> {
+    await this.postgres.rows(
+      `INSERT INTO hourly_starts (fleet_id, hour, cells) VALUES ($1, $2, $3)
+       ON CONFLICT (fleet_id, hour) DO UPDATE SET cells = excluded.cells, revision = excluded.revision`,
+      [fleetId, hour, JSON.stringify(cells)],
+    );
+  }
+
+  async latestRevision(fleetId: string, before: Date): Promise<number | null> {
+    const { max } = await this.postgres.one<{ max: number | null }>(
+      "SELECT max(revision) FROM hourly_starts WHERE fleet_id = $1 AND hour < $2",
+      [fleetId, before],
+    );
+    return max;
+  }
+
+  /** Newest first and a day at a time, so that weeks of a large city are never all in memory. */
+  async *hoursBefore(fleetId: string, before: Date): AsyncGenerator<CountedHour> {
+    let until: string | undefined = before.toISOString();
+    while (until) {
+      const page: CountedHour[] = await this.postgres.rows<CountedHour>(
+        `SELECT hour, cells FROM hourly_starts WHERE fleet_id = $1 AND hour < $2
+         ORDER BY hour DESC LIMIT ${HOURS_AT_ONCE}`,
+        [fleetId, until],
+      );
+      yield* page;
+      until = page[HOURS_AT_ONCE - 1]?.hour;
+    }
+  }
+}
