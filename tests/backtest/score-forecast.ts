@@ -1,0 +1,58 @@
+import { HOUR_MS } from "@kerbhound/domain/durations";
+import { isPlaced } from "@kerbhound/domain/geo";
+
+import {
+  cellAt,
+  WINDOW_HOURS,
+} from "../../apps/server/src/modules/analysis/demand/demand-cells.ts";
+import { DemandForecaster } from "../../apps/server/src/modules/analysis/demand/demand-forecaster.ts";
+
+const WEEK = 7 * 24;
+const HOURS = 8 * WEEK;
+const FIRST_SCORED = 6 * WEEK;
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+/** Scores the last two of the eight weeks from `startMs`, each block from the hours before it. */
+export function scoreForecast(trips, startMs: number) {
+  const startsByCell = new Map<string, Uint32Array>();
+  for (const { startedMs, from } of trips) {
+    const hour = Math.floor((startedMs - startMs) / HOUR_MS);
+    if (hour < 0 || hour >= HOURS || !isPlaced(from)) continue;
+    const cell = cellAt(from);
+    if (!startsByCell.has(cell)) startsByCell.set(cell, new Uint32Array(HOURS));
+    startsByCell.get(cell)[hour]++;
+  }
+  if (startsByCell.size === 0) throw new Error("no trip starts in those eight weeks");
+
+  const firstHour = startMs / HOUR_MS;
+  const squares = { forecast: 0, lastWeek: 0, mean: 0 };
+  let scored = 0;
+  for (let block = FIRST_SCORED; block < HOURS; block += WINDOW_HOURS) {
+    const forecaster = new DemandForecaster(firstHour + block);
+    for (const [cell, starts] of startsByCell) {
+      for (let hour = 0; hour < block; hour++) {
+        if (starts[hour] > 0) forecaster.learn(firstHour + hour, cell, starts[hour]);
+      }
+    }
+    const hours = Array.from({ length: WINDOW_HOURS }, (_, ahead) => firstHour + block + ahead);
+    const forecast = new Map(forecaster.forecast(hours));
+
+    for (const [cell, starts] of startsByCell) {
+      const weeksAgo = (weeks) =>
+        sum(starts.subarray(block - weeks * WEEK).subarray(0, WINDOW_HOURS));
+      const earlier = Array.from({ length: Math.floor(block / WEEK) }, (_, at) => weeksAgo(at + 1));
+      const actual = weeksAgo(0);
+      squares.forecast += (sum(forecast.get(cell) ?? []) - actual) ** 2;
+      squares.lastWeek += (earlier[0] - actual) ** 2;
+      squares.mean += (sum(earlier) / earlier.length - actual) ** 2;
+      scored++;
+    }
+  }
+  const rootMean = (total) => Number(Math.sqrt(total / scored).toFixed(4));
+  return {
+    rmse: rootMean(squares.forecast),
+    lastWeekRmse: rootMean(squares.lastWeek),
+    meanRmse: rootMean(squares.mean),
+  };
+}
