@@ -6,6 +6,7 @@ import { MODEL_MIX, rangeKmOf } from "./models.ts";
 import { SeededRandom } from "./random.ts";
 import { kerbIn } from "./streets.ts";
 
+export const LOW_BATTERY_PCT = 20;
 export const LOW_BATTERY_SHARE = 0.12;
 const FIRST_IMEI = 861_077_040_000_000;
 
@@ -17,8 +18,8 @@ export function generateChicagoFleet(count: number, seed = 1): (FleetVehicle & P
     const serial = index + 1;
     const model = random.pick(MODEL_MIX);
     const batteryPct = random.chance(LOW_BATTERY_SHARE)
-      ? random.integer(3, 19)
-      : random.integer(20, 100);
+      ? random.integer(3, LOW_BATTERY_PCT - 1)
+      : random.integer(LOW_BATTERY_PCT, 100);
     return {
       deviceId: String(FIRST_IMEI + serial * 97 + random.integer(0, 96)),
       code: codeOfSerial(serial),

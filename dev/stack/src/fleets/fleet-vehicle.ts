@@ -13,3 +13,8 @@ export interface FleetVehicle {
 export function codeOfSerial(serial: number): string {
   return `V-${String(serial).padStart(4, "0")}`;
 }
+
+/** Zero for a code of another form, such as one that was imported later. */
+export function serialOfCode(code: string): number {
+  return Number(/^V-([0-9]+)$/.exec(code)?.[1] ?? 0);
+}
