@@ -12,7 +12,7 @@ const momentSchema = z.union(
   [
     z
       .number()
-      .max(1e10)
+      .max(1e10, "Must be seconds since 1970, not milliseconds")
       .transform((seconds) => seconds * SECOND_MS),
     timeSchema.transform(Date.parse),
   ],

@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./support/chromium.ts";
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 412, height: 915 },
+    hasTouch: true,
+    isMobile: true,
+    locale: "en-US",
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+  },
+});

@@ -1,0 +1,32 @@
+import type { BrowserContext, Page } from "@playwright/test";
+
+/** Chromium logs this itself for a refusal or a lost connection, which tests bring about. */
+const FAILED_REQUEST = /^Failed to load resource: /;
+
+/** Notes whatever no test may cause. A request to anywhere but the front door is never sent. */
+export async function watchForFaults(context: BrowserContext, origin: string, faults: string[]) {
+  await context.route(
+    (url) => url.origin !== origin,
+    (route) => {
+      faults.push(`Request to ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+  await context.routeWebSocket(/./, (socket) => faults.push(`WebSocket to ${socket.url()}`));
+  context.on("weberror", (event) => faults.push(`Page error: ${event.error().stack}`));
+  context.on("console", (message) => {
+    if (["error", "warning"].includes(message.type()) && !FAILED_REQUEST.test(message.text())) {
+      faults.push(`Console ${message.type()}: ${message.text()}`);
+    }
+  });
+}
+
+/** The token is stored once, so a sign-out or a 401 later in the test really ends the session. */
+export async function openSignedIn(page: Page, origin: string, { token }, path = "/") {
+  await page.context().setStorageState({
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name: "kerbhound.token", value: token }] }],
+  });
+  await page.goto(path);
+  return page;
+}
