@@ -1,15 +1,19 @@
 import type { ListField } from "./list-columns.ts";
 
 const OUTER_BLANKS = /^[\s\p{Cf}]+|(?<![\s\p{Cf}])[\s\p{Cf}]+$/gu;
-/** The two ways to stop a spreadsheet from reading digits as a number: ="007" and '007. */
-const KEPT_AS_TEXT = /^="(.*)"$|^'(\d+)$/;
+/** Ways to stop a spreadsheet from reading digits as a number: ="007", "007" and '007. */
+const KEPT_AS_TEXT = /^=?"([^"]*)"$|^'(\d+)$/;
 
 const ROUNDED_NUMBER = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 const FORMATTED_NUMBER = /^\d+[.,]0{1,2}$|^\d{1,3}([,.'’\s]\d{3}){4,}([.,]0+)?$/;
 const USE_A_TEXT_COLUMN = "Take the ids from their source again, into a column formatted as text";
 
 export function tidyCell(cell: string): string {
-  return cell.normalize("NFC").replace(OUTER_BLANKS, "").replace(KEPT_AS_TEXT, "$1$2");
+  return cell
+    .normalize("NFC")
+    .replace(/\p{Zs}/gu, " ")
+    .replace(OUTER_BLANKS, "")
+    .replace(KEPT_AS_TEXT, "$1$2");
 }
 
 export function holdsMostlyImeis(deviceIds: string[]): boolean {

@@ -19,10 +19,11 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_WITHIN_ROWS = 50;
 const LONGEST_QUOTED_VALUE = 40;
 
-function readRows(file: Buffer, options: Options): string[][] {
+function readRows(file: Buffer, delimiter: string, options: Options = {}): string[][] {
   const rows = parse(file, {
     bom: true,
-    ltrim: true,
+    // Lets a quote follow a typed space. The parser's own trimming garbles UTF-16.
+    delimiter: [`${delimiter} `, delimiter],
     record_delimiter: ["\r\n", "\n", "\r"],
     relax_column_count: true,
     relax_quotes: true,
@@ -34,7 +35,7 @@ function readRows(file: Buffer, options: Options): string[][] {
 /** The header is the first row that names the most columns, under whichever delimiter. */
 function findHeader(file: Buffer): { delimiter: string; index: number; cells: string[] } {
   const [header] = DELIMITERS.flatMap((delimiter) =>
-    readRows(file, { delimiter, to: HEADER_WITHIN_ROWS, skip_records_with_error: true }).map(
+    readRows(file, delimiter, { to: HEADER_WITHIN_ROWS, skip_records_with_error: true }).map(
       (cells, index) => ({ delimiter, index, cells, headings: countHeadings(cells) }),
     ),
   ).toSorted((left, right) => right.headings - left.headings);
@@ -49,7 +50,7 @@ export function readVehicleList(file: Buffer): VehicleList {
   const header = findHeader(file);
   const columns = findColumns(header.cells);
   const headerText = header.cells.join("");
-  const rows = readRows(file, { delimiter: header.delimiter })
+  const rows = readRows(file, header.delimiter)
     .map((cells, index) => ({ row: index + 1, cells }))
     .slice(header.index + 1)
     .filter(({ cells }) => ![headerText, ""].includes(cells.join("")));
