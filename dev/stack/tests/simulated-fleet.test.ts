@@ -22,7 +22,7 @@ const { deviceId } = charged;
 const command = (action, id = action) => ({ id, deviceId, action, expiresAt: isoTime(EXPIRY_MS) });
 
 /** A fleet of one, which a rider takes at once if they may. */
-function fleetOfOne({ trait = "ordinary", seed = 1, ...fields }) {
+function fleetOfOne({ trait = "ordinary", seed = 2, ...fields }) {
   const fleet = new SimulatedFleet(() => trait, new SeededRandom(seed));
   fleet.follow([{ ...charged, ...fields }], 0);
   return { fleet, trips: fleet.takeOutbox().trips };

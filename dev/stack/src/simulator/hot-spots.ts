@@ -8,9 +8,9 @@ import { busyness } from "./rhythm.ts";
 
 /** Places at the fleet's edge that people ride away from, and where they then look in vain. */
 export const HOT_SPOTS: District[] = [
-  { name: "Medical District", lat: 41.8712, lng: -87.6815, spreadM: 50 },
+  { name: "Medical District", lat: 41.8712, lng: -87.6785, spreadM: 50 },
   { name: "Uptown", lat: 41.9692, lng: -87.6585, spreadM: 50 },
-  { name: "Humboldt Park", lat: 41.8992, lng: -87.7068, spreadM: 50 },
+  { name: "Humboldt Park", lat: 41.9003, lng: -87.7068, spreadM: 50 },
 ];
 
 const SLOT_MS = 5 * MINUTE_MS;
