@@ -6,6 +6,8 @@ CREATE TABLE vehicles (
   key integer NOT NULL,
   code text NOT NULL,
   device_id text NOT NULL,
+  -- When a swapped unit was fitted. What it reported before then is of some other vehicle.
+  device_fitted_at timestamptz,
   model text NOT NULL,
   mode text NOT NULL DEFAULT 'live'
     CHECK (mode IN ('live', 'maintenance', 'collect', 'storage', 'retired')),
@@ -37,11 +39,24 @@ CREATE TABLE vehicle_telemetry (
   lat double precision,
   lng double precision,
   fix_at timestamptz,
+  -- Reports are partial and come in any order, so each reading keeps its own time.
+  range_at timestamptz,
+  battery_at timestamptz,
+  signal_at timestamptz,
+  locked_at timestamptz,
+  alarm_at timestamptz,
+  headlight_at timestamptz,
+  tipped_at timestamptz,
+  firmware_at timestamptz,
   range_km double precision,
   battery_pct smallint,
+  signal_dbm smallint,
   in_trip boolean NOT NULL DEFAULT false,
+  locked boolean,
   alarm_on boolean,
+  headlight_on boolean,
   tipped_over boolean,
+  firmware text,
   PRIMARY KEY (fleet_id, vehicle_id),
   FOREIGN KEY (fleet_id, vehicle_id) REFERENCES vehicles
 ) WITH (fillfactor = 80);

@@ -8,18 +8,19 @@ export interface ItemRules<Item> {
   droppable: readonly (readonly string[])[];
 }
 
-interface BatchFault {
-  index: number;
-  field?: string;
-  reason: string;
-  /** True when only the field was dropped, and the rest of the item was taken. */
-  kept: boolean;
-}
-
-export interface BatchReceipt {
-  accepted: number;
-  rejected: BatchFault[];
-}
+export const batchReceiptSchema = z.object({
+  accepted: z.int(),
+  rejected: z.array(
+    z.object({
+      index: z.int(),
+      field: z.string().optional(),
+      reason: z.string(),
+      /** True when only the field was dropped, and the rest of the item was taken. */
+      kept: z.boolean(),
+    }),
+  ),
+});
+export type BatchReceipt = z.infer<typeof batchReceiptSchema>;
 
 /** A request's body. Its items are described here, but checked one by one in `GatewayBatch`. */
 export function batchSchema({ schema }: ItemRules<unknown>): z.ZodType<unknown[]> {
@@ -33,7 +34,7 @@ export function batchSchema({ schema }: ItemRules<unknown>): z.ZodType<unknown[]
 export class GatewayBatch<Item> {
   /** The items taken so far, by their index in the request. */
   readonly items = new Map<number, Item>();
-  private readonly faults: BatchFault[] = [];
+  private readonly faults: BatchReceipt["rejected"] = [];
 
   constructor(
     private readonly rules: ItemRules<Item>,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { HardwareAction } from "./bulk-job.ts";
+import { hardwareActionSchema } from "./bulk-job.ts";
 import { DAY_MS, MINUTE_MS } from "./durations.ts";
 import type { ItemRules } from "./gateway-batch.ts";
 import { latitudeSchema, longitudeSchema } from "./geo.ts";
@@ -9,6 +9,11 @@ import { idSchema, textSchema, timeSchema } from "./primitives.ts";
 const MOST_MINUTES_AHEAD = 2;
 const OLDEST_REPORT_DAYS = 30;
 const LONGEST_WAIT_S = 25;
+
+export const DEVICE_FAULTS = {
+  unknown: "No vehicle has this device",
+  beforeFitting: "Is from before this device was fitted to its vehicle",
+} as const;
 
 export const deviceIdSchema = textSchema(1, 200);
 export const vehicleCodeSchema = textSchema(1, 64);
@@ -83,7 +88,7 @@ const reportSchema = z
   .check(wholePosition("lat", "lng"));
 export type DeviceReport = z.infer<typeof reportSchema>;
 export const REPORT_RULES: ItemRules<DeviceReport> = {
-  schema: reportSchema,
+  schema: z.compile(reportSchema),
   droppable: [["lat", "lng"], ...Object.keys(readings).map((field) => [field])],
 };
 
@@ -109,7 +114,7 @@ const tripNoticeSchema = z
   });
 export type TripNotice = z.infer<typeof tripNoticeSchema>;
 export const TRIP_RULES: ItemRules<TripNotice> = {
-  schema: tripNoticeSchema,
+  schema: z.compile(tripNoticeSchema),
   // Not endedAt: without it, a finished trip would read as one under way.
   droppable: [["startLat", "startLng"], ["endLat", "endLng"], ["distanceKm"]],
 };
@@ -135,9 +140,10 @@ export const commandClaimSchema = z
   .prefault({});
 export type CommandClaim = z.infer<typeof commandClaimSchema>;
 
-export interface ClaimedCommand {
-  id: string;
-  deviceId: string;
-  action: HardwareAction;
-  expiresAt: string;
-}
+export const claimedCommandSchema = z.object({
+  id: idSchema,
+  deviceId: z.string(),
+  action: hardwareActionSchema,
+  expiresAt: timeSchema,
+});
+export type ClaimedCommand = z.infer<typeof claimedCommandSchema>;

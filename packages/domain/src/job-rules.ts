@@ -1,4 +1,4 @@
-import type { HardwareAction, JobWork } from "./bulk-job.ts";
+import type { BulkJob, HardwareAction, JobWork } from "./bulk-job.ts";
 import type { Role } from "./operator.ts";
 import { changeTags, MAX_TAGS, sameTags } from "./tags.ts";
 import type { VehicleMode } from "./vehicle.ts";
@@ -51,6 +51,11 @@ export function judgeWork(work: JobWork, vehicle: JobTarget): Verdict {
   }
 }
 
+export function refusalOf(work: JobWork, vehicle: JobTarget): string | undefined {
+  const verdict = judgeWork(work, vehicle);
+  return verdict.outcome === "refuse" ? verdict.reason : undefined;
+}
+
 export function maySendJob(role: Role, kind: JobWork["kind"]): boolean {
   return role === "supervisor" || kind !== "hardware";
 }
@@ -64,4 +69,11 @@ export function mayUndoJob(
   job: { operatorId: string },
 ): boolean {
   return operator.role === "supervisor" || operator.id === job.operatorId;
+}
+
+export function whyNotUndoable(job: BulkJob): string | undefined {
+  if (job.kind === "hardware") return "A hardware action cannot be undone";
+  if (job.undoOf) return "An undo cannot be undone. Send the job again instead.";
+  if (job.undoneBy) return "This job has already been undone";
+  return job.changedCount === 0 ? "This job changed nothing" : undefined;
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { hardwareActionSchema, jobResultSchema } from "./bulk-job.ts";
 import { insightSchema } from "./insight.ts";
-import { idSchema, timeSchema } from "./primitives.ts";
+import { idSchema, textSchema, timeSchema } from "./primitives.ts";
 import { taskSchema } from "./task.ts";
 import { vehicleModeSchema, vehicleSchema } from "./vehicle.ts";
 
@@ -77,5 +77,5 @@ export const vehicleDetailSchema = vehicleSchema.extend({
 export type VehicleDetail = z.infer<typeof vehicleDetailSchema>;
 
 /** Names the trip, so that a late request cannot close the next rider's. */
-export const tripClosureSchema = z.strictObject({ tripId: z.string().max(200) });
+export const tripClosureSchema = z.strictObject({ tripId: textSchema(1, 200) });
 export type TripClosure = z.infer<typeof tripClosureSchema>;

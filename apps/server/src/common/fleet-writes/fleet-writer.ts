@@ -9,9 +9,16 @@ import { FleetCounterRepository } from "./fleet-counter.repository.ts";
 
 /** Trip starts and command results go first, so that no claim hands out a lock ahead of them. */
 const PRIORITIES = { urgent: 2, interactive: 1, routine: 0 };
-export type WritePriority = keyof typeof PRIORITIES;
+type WritePriority = keyof typeof PRIORITIES;
 
-const MOST_WAITING = 500;
+/** Bounds a queue's memory and its wait: 20 full batches, or 500 small writes, of each priority. */
+const MOST_WAITING_ITEMS = 100_000;
+const LEAST_ITEMS_A_WRITE = 200;
+
+interface Lane {
+  queue: PQueue;
+  waitingItems: Record<WritePriority, number>;
+}
 
 /**
  * The one way to change what a fleet's live feed shows. Writers take the fleet's counter first, so
@@ -20,7 +27,7 @@ const MOST_WAITING = 500;
 @Injectable()
 export class FleetWriter {
   // Writers wait here and not on the lock, so that a busy fleet holds one connection and not all.
-  private readonly queues = new Map<string, PQueue>();
+  private readonly lanes = new Map<string, Lane>();
 
   constructor(
     private readonly postgres: Postgres,
@@ -30,11 +37,13 @@ export class FleetWriter {
   /**
    * Runs `work` in a short transaction. It must set `stamp` on every row of `vehicles` and
    * `vehicle_telemetry` that it changes. Inside a transaction it joins that one without queueing.
+   * A write that carries a batch gives its size as `items`.
    */
   async write<Result>(
     fleetId: string,
     priority: WritePriority,
     work: (stamp: number) => Promise<Result>,
+    items: number = 0,
   ): Promise<Result> {
     const stampAndWork = async (): Promise<Result> => {
       const stamp = await this.counters.nextStamp(fleetId);
@@ -43,7 +52,7 @@ export class FleetWriter {
     };
     return this.postgres.inTransaction
       ? stampAndWork()
-      : this.inTurn(fleetId, priority, stampAndWork);
+      : this.inTurn(fleetId, priority, stampAndWork, items);
   }
 
   /** Waits for the fleet's turn, then opens a transaction in which `write` can be called. */
@@ -51,17 +60,28 @@ export class FleetWriter {
     fleetId: string,
     priority: WritePriority,
     work: () => Promise<Result>,
+    items: number = 0,
   ): Promise<Result> {
-    const queue = this.queues.get(fleetId) ?? new PQueue({ concurrency: 1 });
-    this.queues.set(fleetId, queue);
-    const options = { priority: PRIORITIES[priority] };
-    if (queue.sizeBy(options) >= MOST_WAITING) {
+    const { queue, waitingItems } = this.laneOf(fleetId);
+    const weight = Math.max(items, LEAST_ITEMS_A_WRITE);
+    if (waitingItems[priority] >= MOST_WAITING_ITEMS) {
       throw new Refusal(429, "busy", "The server is busy with this fleet. Try again in a moment.");
     }
+    waitingItems[priority] += weight;
     // Unbound, the work would run in the async context of the writer before it.
-    return queue.add(
-      AsyncResource.bind(() => this.postgres.transaction(work)),
-      options,
-    );
+    const takeTurn = AsyncResource.bind(() => {
+      waitingItems[priority] -= weight;
+      return this.postgres.transaction(work);
+    });
+    return queue.add(takeTurn, { priority: PRIORITIES[priority] });
+  }
+
+  private laneOf(fleetId: string): Lane {
+    const lane = this.lanes.get(fleetId) ?? {
+      queue: new PQueue({ concurrency: 1 }),
+      waitingItems: { urgent: 0, interactive: 0, routine: 0 },
+    };
+    this.lanes.set(fleetId, lane);
+    return lane;
   }
 }

@@ -1,0 +1,105 @@
+import { randomUUID } from "node:crypto";
+
+import type { BulkJob, CommandOrder, JobOrder, JobWork } from "@kerbhound/domain/bulk-job";
+import {
+  FAILURE_REASONS,
+  maySendCommand,
+  maySendJob,
+  refusalOf,
+} from "@kerbhound/domain/job-rules";
+import { changeTags } from "@kerbhound/domain/tags";
+import { Injectable } from "@nestjs/common";
+
+import type { OperatorCaller } from "../../common/access/access.types.ts";
+import { forbidden, notFound } from "../../common/errors/refusal.ts";
+import { FleetWriter } from "../../common/fleet-writes/fleet-writer.ts";
+import { ActivityRepository, type Author } from "../activity/activity.repository.ts";
+import { CommandsRepository } from "../commands/commands.repository.ts";
+import {
+  VehicleEditsService,
+  type EditTally,
+  type WantedEdit,
+} from "../vehicles/vehicle-edits.service.ts";
+import { VehiclesRepository, type TargetVehicle } from "../vehicles/vehicles.repository.ts";
+import { BulkJobsRepository } from "./bulk-jobs.repository.ts";
+import { JobHistoryService } from "./job-history.service.ts";
+
+type HardwareWork = Extract<JobWork, { kind: "hardware" }>;
+
+function editFor(work: Exclude<JobWork, HardwareWork>, vehicle: TargetVehicle): WantedEdit {
+  if (work.kind === "mode") return { vehicle, mode: work.payload.mode };
+  const tags = changeTags(vehicle.tags, work.payload);
+  return { vehicle, tags, refusal: refusalOf(work, vehicle) };
+}
+
+@Injectable()
+export class BulkJobsService {
+  constructor(
+    private readonly writer: FleetWriter,
+    private readonly jobs: BulkJobsRepository,
+    private readonly history: JobHistoryService,
+    private readonly vehicles: VehiclesRepository,
+    private readonly edits: VehicleEditsService,
+    private readonly commands: CommandsRepository,
+    private readonly activity: ActivityRepository,
+  ) {}
+
+  async send(caller: OperatorCaller, { vehicleIds, ...work }: JobOrder): Promise<BulkJob> {
+    if (!maySendJob(caller.role, work.kind)) {
+      throw forbidden("Only a supervisor can send hardware actions in bulk");
+    }
+    return this.run(caller, work, vehicleIds);
+  }
+
+  async command(caller: OperatorCaller, vehicleId: string, order: CommandOrder): Promise<BulkJob> {
+    if (!maySendCommand(caller.role, order.action)) throw forbidden();
+    if (!(await this.vehicles.find(caller.fleetId, vehicleId))) throw notFound("Vehicle");
+    return this.run(caller, { kind: "hardware", payload: order }, [vehicleId]);
+  }
+
+  private run(caller: OperatorCaller, work: JobWork, vehicleIds: string[]): Promise<BulkJob> {
+    const { fleetId } = caller;
+    const author = { fleetId, operatorId: caller.id, jobId: randomUUID() };
+    return this.writer.write(fleetId, "interactive", async (stamp) => {
+      const found = await this.vehicles.targets(fleetId, vehicleIds);
+      const vehicles = vehicleIds.flatMap((id) => found.get(id) ?? []);
+      const { refusals, changedCount } = await (work.kind === "hardware"
+        ? this.logCommands(author, work, vehicles)
+        : this.edit(author, stamp, work, vehicles));
+      for (const id of vehicleIds) if (!found.has(id)) refusals.set(id, FAILURE_REASONS.notFound);
+
+      const job = await this.jobs.add(author, { work, vehicleIds, refusals, changedCount });
+      if (work.kind === "hardware") {
+        const allowed = vehicles.filter(({ id }) => !refusals.has(id));
+        await this.commands.queue(fleetId, job, work.payload.action, allowed);
+      }
+      return this.history.get(fleetId, job.id);
+    });
+  }
+
+  private edit(
+    author: Author,
+    stamp: number,
+    work: Exclude<JobWork, HardwareWork>,
+    vehicles: TargetVehicle[],
+  ): Promise<EditTally> {
+    const edits = vehicles.map((vehicle) => editFor(work, vehicle));
+    return this.edits.apply(author, stamp, edits);
+  }
+
+  private async logCommands(
+    author: Author,
+    work: HardwareWork,
+    vehicles: TargetVehicle[],
+  ): Promise<EditTally> {
+    const command = { kind: "command", before: null, after: work.payload.action } as const;
+    const refusals = new Map<string, string>();
+    const entries = vehicles.map((vehicle) => {
+      const refusal = refusalOf(work, vehicle);
+      if (refusal) refusals.set(vehicle.id, refusal);
+      return { vehicleId: vehicle.id, refusal, ...command };
+    });
+    await this.activity.append(author, entries);
+    return { refusals, changedCount: 0 };
+  }
+}

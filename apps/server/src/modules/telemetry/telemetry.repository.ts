@@ -1,0 +1,65 @@
+import type { HardwareState } from "@kerbhound/domain/vehicle-detail";
+import { Injectable } from "@nestjs/common";
+
+import { Postgres } from "../../common/database/postgres.ts";
+import { READINGS } from "./readings.ts";
+
+export interface Switches {
+  locked?: boolean;
+  headlightOn?: boolean;
+}
+
+type StoredHardware = Omit<HardwareState, "iotOnline"> & { inTrip: boolean };
+
+@Injectable()
+export class TelemetryRepository {
+  constructor(private readonly postgres: Postgres) {}
+
+  hardwareOf(fleetId: string, vehicleId: string): Promise<StoredHardware> {
+    return this.postgres.one<StoredHardware>(
+      `SELECT vehicle_id AS "vehicleId", locked, signal_dbm AS "signalDbm", alarm_on AS "alarmOn",
+         headlight_on AS "headlightOn", tipped_over AS "tippedOver", firmware, in_trip AS "inTrip",
+         greatest(last_seen_at, locked_at, headlight_at) AS "updatedAt"
+       FROM vehicle_telemetry WHERE fleet_id = $1 AND vehicle_id = $2`,
+      [fleetId, vehicleId],
+    );
+  }
+
+  /** A confirmation outranks every report so far, even one from a clock that runs fast. */
+  async setSwitches(
+    fleetId: string,
+    stamp: number,
+    byVehicle: Map<string, Switches>,
+  ): Promise<void> {
+    if (byVehicle.size === 0) return;
+    const locked = "($4::jsonb -> vehicle_id::text -> 'locked')::bool";
+    const headlightOn = "($4::jsonb -> vehicle_id::text -> 'headlightOn')::bool";
+    await this.postgres.rows(
+      `UPDATE vehicle_telemetry SET stamp = $2,
+         locked = coalesce(${locked}, locked),
+         locked_at = greatest(locked_at, CASE WHEN ${locked} IS NOT NULL THEN $5::timestamptz END),
+         headlight_on = coalesce(${headlightOn}, headlight_on),
+         headlight_at = greatest(headlight_at, CASE WHEN ${headlightOn} IS NOT NULL THEN $5 END)
+       WHERE fleet_id = $1 AND vehicle_id = ANY($3)`,
+      [fleetId, stamp, [...byVehicle.keys()], Object.fromEntries(byVehicle), new Date()],
+    );
+  }
+
+  /** Clears what described the old unit, and lets the new one's first report outrank the rest. */
+  async forgetDevice(
+    fleetId: string,
+    stamp: number,
+    vehicleId: string,
+    fittedAt: Date,
+  ): Promise<void> {
+    const noLater = READINGS.map(
+      ({ time }) => `${time} = CASE WHEN ${time} > $4 THEN $4 ELSE ${time} END`,
+    );
+    await this.postgres.rows(
+      `UPDATE vehicle_telemetry
+       SET stamp = $2, firmware = NULL, signal_dbm = NULL, ${noLater.join(", ")}
+       WHERE fleet_id = $1 AND vehicle_id = $3`,
+      [fleetId, stamp, vehicleId, fittedAt],
+    );
+  }
+}

@@ -1,0 +1,38 @@
+import type { VehicleDetail } from "@kerbhound/domain/vehicle-detail";
+import { Injectable } from "@nestjs/common";
+
+import { ActivityRepository } from "../activity/activity.repository.ts";
+import { InsightsService } from "../insights/insights.service.ts";
+import { TelemetryRepository } from "../telemetry/telemetry.repository.ts";
+import { TripsRepository } from "../trips/trips.repository.ts";
+import { VehiclesService } from "../vehicles/vehicles.service.ts";
+
+const TRIPS_SHOWN = 10;
+const ACTIVITY_SHOWN = 30;
+
+@Injectable()
+export class VehicleDetailService {
+  constructor(
+    private readonly vehicles: VehiclesService,
+    private readonly telemetry: TelemetryRepository,
+    private readonly trips: TripsRepository,
+    private readonly insights: InsightsService,
+    private readonly activity: ActivityRepository,
+  ) {}
+
+  async get(fleetId: string, id: string): Promise<VehicleDetail> {
+    const [vehicle, activity, [lastCommand = null]] = await Promise.all([
+      this.vehicles.get(fleetId, id),
+      this.activity.latest(fleetId, id, ACTIVITY_SHOWN),
+      this.activity.latest(fleetId, id, 1, "command"),
+    ]);
+    // Read after the commands, so that a confirmed lock never shows beside an open one.
+    const [{ inTrip, ...readings }, trips, insights] = await Promise.all([
+      this.telemetry.hardwareOf(fleetId, id),
+      this.trips.latest(fleetId, id, TRIPS_SHOWN),
+      this.insights.flagging(fleetId, id),
+    ]);
+    const hardware = { ...readings, iotOnline: vehicle.state !== "offline" };
+    return { ...vehicle, inTrip, hardware, trips, tasks: [], insights, activity, lastCommand };
+  }
+}

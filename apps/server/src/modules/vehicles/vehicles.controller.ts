@@ -1,0 +1,39 @@
+import {
+  vehicleEditSchema,
+  vehicleSchema,
+  type Vehicle,
+  type VehicleEdit,
+} from "@kerbhound/domain/vehicle";
+import { Body, Controller, Get, Patch } from "@nestjs/common";
+import { z } from "zod";
+
+import { Caller, OpenTo } from "../../common/access/access.decorators.ts";
+import type { AnyCaller, OperatorCaller } from "../../common/access/access.types.ts";
+import { IdParam } from "../../common/id-param.decorator.ts";
+import { WritesFleet } from "../../common/operator-writes/writes-fleet.decorator.ts";
+import { Replies } from "../../common/replies.decorator.ts";
+import { VehiclesService } from "./vehicles.service.ts";
+
+@Controller("vehicles")
+export class VehiclesController {
+  constructor(private readonly vehicles: VehiclesService) {}
+
+  @Get()
+  @OpenTo(["operator", "gateway"])
+  @Replies("Every vehicle, straight from the database", z.object({ items: z.array(vehicleSchema) }))
+  async list(@Caller() { fleetId }: AnyCaller): Promise<{ items: Vehicle[] }> {
+    return { items: await this.vehicles.list(fleetId) };
+  }
+
+  @Patch(":id")
+  @OpenTo(["operator"])
+  @WritesFleet()
+  @Replies("Set a vehicle's mode or tags, if its version still stands", vehicleSchema)
+  edit(
+    @Caller() caller: OperatorCaller,
+    @IdParam() id: string,
+    @Body({ schema: vehicleEditSchema }) edit: VehicleEdit,
+  ): Promise<Vehicle> {
+    return this.vehicles.edit(caller, id, edit);
+  }
+}

@@ -1,0 +1,67 @@
+import type { Vehicle } from "@kerbhound/domain/vehicle";
+import { Injectable } from "@nestjs/common";
+
+import { Postgres } from "../../common/database/postgres.ts";
+
+export interface StoredVehicle extends Omit<Vehicle, "state"> {
+  inTrip: boolean;
+  alarmOn: boolean;
+  heldUntil: string | null;
+  offlineAfterMin: number;
+}
+
+export type EditableFields = Pick<Vehicle, "mode" | "tags" | "spotId">;
+
+/** What an edit or a command is judged by. */
+export interface TargetVehicle
+  extends EditableFields, Pick<StoredVehicle, "id" | "deviceId" | "version" | "inTrip"> {}
+
+const SELECT_VEHICLES = `
+  SELECT v.id, v.fleet_id AS "fleetId", v.code, v.device_id AS "deviceId", v.model, v.mode, v.tags,
+    t.battery_pct AS "batteryPct", t.range_km AS "rangeKm", t.lat, t.lng, t.fix_at AS "fixAt",
+    t.last_seen_at AS "lastSeenAt", v.spot_id AS "spotId", v.version,
+    t.in_trip AS "inTrip", t.alarm_on IS TRUE AS "alarmOn", v.held_until AS "heldUntil",
+    (SELECT offline_after_min FROM fleets WHERE id = $1) AS "offlineAfterMin"
+  FROM vehicles v JOIN vehicle_telemetry t ON (t.fleet_id, t.vehicle_id) = (v.fleet_id, v.id)
+  WHERE v.fleet_id = $1`;
+
+@Injectable()
+export class VehiclesRepository {
+  constructor(private readonly postgres: Postgres) {}
+
+  all(fleetId: string): Promise<StoredVehicle[]> {
+    return this.postgres.rows<StoredVehicle>(`${SELECT_VEHICLES} ORDER BY v.key`, [fleetId]);
+  }
+
+  find(fleetId: string, id: string): Promise<StoredVehicle | undefined> {
+    return this.postgres.first<StoredVehicle>(`${SELECT_VEHICLES} AND v.id = $2`, [fleetId, id]);
+  }
+
+  /** Read under `FleetWriter`, they stay true until the write ends. */
+  async targets(fleetId: string, ids: string[]): Promise<Map<string, TargetVehicle>> {
+    const vehicles = await this.postgres.rows<TargetVehicle>(
+      `SELECT id, device_id AS "deviceId", mode, tags, spot_id AS "spotId", version,
+         (SELECT in_trip FROM vehicle_telemetry WHERE fleet_id = $1 AND vehicle_id = id) AS "inTrip"
+       FROM vehicles WHERE fleet_id = $1 AND id = ANY($2)`,
+      [fleetId, ids],
+    );
+    return new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
+  }
+
+  async saveEdits(
+    fleetId: string,
+    stamp: number,
+    byId: Map<string, EditableFields>,
+  ): Promise<void> {
+    if (byId.size === 0) return;
+    await this.postgres.rows(
+      `UPDATE vehicles v SET stamp = $2, version = version + 1,
+         (mode, tags, spot_id, went_live_at) = (
+           SELECT e.*, CASE WHEN e.mode = 'live' AND v.mode <> 'live' THEN now() ELSE went_live_at END
+           FROM jsonb_to_record($4::jsonb -> v.id::text) AS e(mode text, tags text[], "spotId" uuid)
+         )
+       WHERE fleet_id = $1 AND id = ANY($3)`,
+      [fleetId, stamp, [...byId.keys()], Object.fromEntries(byId)],
+    );
+  }
+}
