@@ -1,9 +1,11 @@
 import { Command } from "commander";
 
+import { addAnalyseCommand } from "./admin/analyse.commands.ts";
 import { addFleetCommands } from "./admin/fleet.commands.ts";
 import { addKeyCommands } from "./admin/key.commands.ts";
 import { addMailCommands } from "./admin/mail.commands.ts";
 import { addOperatorCommands } from "./admin/operator.commands.ts";
+import { addVehicleCommands } from "./admin/vehicle.commands.ts";
 import { explainError } from "./common/errors/explain-error.ts";
 
 const program = new Command("npm run admin --")
@@ -15,6 +17,8 @@ const program = new Command("npm run admin --")
 addFleetCommands(program);
 addOperatorCommands(program);
 addKeyCommands(program);
+addVehicleCommands(program);
+addAnalyseCommand(program);
 addMailCommands(program);
 
 try {

@@ -17,6 +17,7 @@ export interface VehicleList {
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_WITHIN_ROWS = 50;
+const MOST_ROWS = 100_000;
 const LONGEST_QUOTED_VALUE = 40;
 
 function readRows(file: Buffer, delimiter: string, options: Options = {}): string[][] {
@@ -50,7 +51,11 @@ export function readVehicleList(file: Buffer): VehicleList {
   const header = findHeader(file);
   const columns = findColumns(header.cells);
   const headerText = header.cells.join("");
-  const rows = readRows(file, header.delimiter)
+  const lastRow = header.index + 1 + MOST_ROWS;
+  const table = readRows(file, header.delimiter, { to: lastRow + 1 });
+  if (table.length > lastRow)
+    throw new Error("The list has over 100,000 rows. Import it in parts.");
+  const rows = table
     .map((cells, index) => ({ row: index + 1, cells }))
     .slice(header.index + 1)
     .filter(({ cells }) => ![headerText, ""].includes(cells.join("")));
