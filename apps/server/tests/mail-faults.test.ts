@@ -10,7 +10,8 @@ import { smtpOptions } from "../src/modules/mail/smtp-options.ts";
 import { startProcess } from "./support/server-processes.ts";
 import { startSignInServer } from "./support/sign-in-server.ts";
 
-const { server, inbox, newAccount } = await startSignInServer();
+const server = await startSignInServer();
+const { inbox, newAccount } = server;
 const MAIL_FAILED = { status: 503, body: { error: { code: "mail_failed" } } };
 
 async function processMailingTo(mailServer, credentials = "") {

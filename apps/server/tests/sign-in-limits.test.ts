@@ -4,7 +4,8 @@ import { StaffService } from "../src/modules/accounts/staff.service.ts";
 import { startSignInServer } from "./support/sign-in-server.ts";
 
 // The addresses below are only ever the text of a header. Every call goes to loopback.
-const { server, newAccount } = await startSignInServer({ TRUST_PROXY: "1" });
+const server = await startSignInServer({ TRUST_PROXY: "1" });
+const { newAccount } = server;
 const instances = [server.url, (await server.addInstance()).url];
 const STRANGER = { from: "203.0.113.9" };
 const OWNER = { from: "198.51.100.7" };

@@ -4,7 +4,8 @@ import { expect, test } from "vitest";
 import { httpCaller } from "./support/http-caller.ts";
 import { startSignInServer } from "./support/sign-in-server.ts";
 
-const { server, inbox, newAccount } = await startSignInServer();
+const server = await startSignInServer();
+const { inbox, newAccount } = server;
 
 test("a mailed code opens a session, whatever the address's case or outer spaces", async () => {
   const { email, id, fleetId } = await newAccount();

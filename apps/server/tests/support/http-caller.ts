@@ -1,4 +1,4 @@
-/** Calls a server as the holder of a token or key. */
+/** Calls a server as the holder of a token or key. A Buffer is sent as it is. */
 export function httpCaller(url: string, token?: string) {
   async function send(method: string, path: string, body?: unknown, headers = {}) {
     const response = await fetch(url + path, {
@@ -8,7 +8,7 @@ export function httpCaller(url: string, token?: string) {
         ...(body !== undefined && { "Content-Type": "application/json" }),
         ...headers,
       },
-      body: JSON.stringify(body),
+      body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
     });
     const text = await response.text();
     return {

@@ -36,5 +36,5 @@ export async function startSignInServer(environment = {}) {
         ),
     };
   }
-  return { server, inbox, newAccount };
+  return { ...server, inbox, newAccount };
 }
