@@ -62,6 +62,8 @@ export default defineConfig(
       "@typescript-eslint/no-misused-promises": "error",
     },
   },
+  // Expo, Babel and Jest load their configs as CommonJS.
+  { files: ["**/*.config.{js,cjs}"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   forbidImports(["apps/server/**"], ["@kerbhound/field-app"]),
   forbidImports(["apps/field-app/**"], ["@kerbhound/server"]),
   forbidImports(["packages/**"], ["@kerbhound/*", "@nestjs/*", "react", "react-*", "node:*"]),

@@ -1,0 +1,1 @@
+export { VehicleListScreen as default } from "../../components/vehicle-list/vehicle-list-screen";

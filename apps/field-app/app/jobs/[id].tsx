@@ -1,0 +1,1 @@
+export { JobProgressScreen as default } from "../../components/jobs/job-progress-screen";

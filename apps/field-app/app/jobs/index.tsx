@@ -1,0 +1,1 @@
+export { JobHistoryScreen as default } from "../../components/jobs/job-history-screen";

@@ -1,0 +1,1 @@
+export { VehicleDetailScreen as default } from "../../components/vehicle-detail/vehicle-detail-screen";

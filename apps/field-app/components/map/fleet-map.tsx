@@ -1,0 +1,92 @@
+import { isPlaced, type Position } from "@kerbhound/domain/geo";
+import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
+import { useIsFocused } from "expo-router";
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
+
+import { useOffline } from "../../lib/backend/connection-store";
+import { useMyPosition } from "../../lib/location/my-position";
+import { cameraFraming, toWorld, type Camera, type Cover, type Size } from "../../lib/map/camera";
+import { clusterAt, createClusterer } from "../../lib/map/clusters";
+import { closePeek, useMapStore } from "../../lib/map/map-store";
+import { toggleSelected, useSelectedIds } from "../../lib/selection/selection-store";
+import type { MapCircle, MapSurfaceHandle } from "../../lib/services/map-surface";
+import { useServices } from "../../lib/services/services";
+import { userMarker } from "./user-marker";
+import { clusterMarker, pinMarker } from "./vehicle-markers";
+
+const NO_CIRCLES: MapCircle[] = [];
+
+interface Props {
+  vehicles: readonly LiveVehicle[];
+  /** Drawn on its own, whatever the filters say. */
+  focused: LiveVehicle | undefined;
+  batteryLowPct: number;
+  camera: Camera;
+  size: Size;
+  cover: Cover;
+}
+
+function settleCamera(camera: Camera): void {
+  useMapStore.setState({ camera });
+}
+
+function pressGround(): void {
+  Keyboard.dismiss();
+  closePeek();
+}
+
+export const FleetMap = memo(function FleetMap({
+  vehicles,
+  focused,
+  batteryLowPct,
+  camera,
+  size,
+  cover,
+}: Props): ReactNode {
+  const { MapSurface } = useServices();
+  const surface = useRef<MapSurfaceHandle>(null);
+  const [initialCamera] = useState(camera);
+  const [cluster] = useState(createClusterer);
+  const myPosition = useMyPosition();
+  const context = { batteryLowPct, selectedIds: useSelectedIds(), greyed: useOffline() };
+  const pinned = focused && isPlaced(focused) ? focused : undefined;
+  const clusters = useMemo(
+    () => cluster({ vehicles, camera, size, batteryLowPct, focused: pinned }),
+    [cluster, vehicles, camera, size, batteryLowPct, pinned],
+  );
+
+  const inView = useIsFocused();
+  const flight = useMapStore((state) => (inView ? state.flight : null));
+  useEffect(() => {
+    if (!flight) return;
+    const framing = cameraFraming(flight.area, size, flight.maxZoom, cover);
+    surface.current?.moveTo({ ...framing, zoom: Math.max(framing.zoom, flight.minZoom ?? 0) });
+    useMapStore.setState({ flight: null });
+  }, [flight, size, cover]);
+
+  function toggleAt(position: Position): void {
+    const drawn = pinned ? [...clusters, { ...pinned, vehicles: [pinned], lowCount: 0 }] : clusters;
+    const pressed = clusterAt(drawn, toWorld(position), camera);
+    if (pressed) toggleSelected(pressed.vehicles);
+  }
+
+  return (
+    <MapSurface
+      ref={surface}
+      size={size}
+      initialCamera={initialCamera}
+      interactive
+      markers={[
+        ...(myPosition ? [userMarker(myPosition)] : []),
+        ...clusters.map((one) => clusterMarker(one, context)),
+        // A press on the focused pin must not fall through to the ground, which would close its card.
+        ...(pinned ? [{ ...pinMarker(pinned, context, true), onPress: Keyboard.dismiss }] : []),
+      ]}
+      circles={NO_CIRCLES}
+      onCameraSettled={settleCamera}
+      onPress={pressGround}
+      onLongPress={toggleAt}
+    />
+  );
+});

@@ -1,0 +1,34 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { Portal } from "react-native-paper";
+
+import { useRefetchTriggers } from "../../lib/backend/use-refetch-triggers";
+import { useFleetPolling } from "../../lib/fleet/use-fleet-polling";
+import { usePositionWatch } from "../../lib/location/my-position";
+import { useMeRefresh } from "../../lib/session/use-me-refresh";
+import { JobReceipts } from "../jobs/job-receipts";
+import { SelectionSheets } from "../selection/selection-sheets";
+import { ReceiptBar } from "./receipt-bar";
+
+/** What goes on behind every screen. A component of its own, so that a poll renders nothing else. */
+function SessionUpkeep(): null {
+  useFleetPolling();
+  useMeRefresh();
+  usePositionWatch();
+  useRefetchTriggers();
+  return null;
+}
+
+export function SignedInStack(): ReactNode {
+  return (
+    <>
+      <SessionUpkeep />
+      <JobReceipts />
+      <Portal.Host>
+        <Stack screenOptions={{ headerShown: false }} />
+        <SelectionSheets />
+      </Portal.Host>
+      <ReceiptBar />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { isPlaced } from "@kerbhound/domain/geo";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { useLiveVehicle } from "../../lib/fleet/use-live-fleet";
+import { dotted } from "../../lib/format/quantities";
+import { useAge } from "../../lib/format/use-formats";
+import { useLocationGranted } from "../../lib/location/my-position";
+import { openDirections } from "../../lib/location/open-directions";
+import { useVehicleDetail } from "../../lib/vehicles/use-vehicle-detail";
+import { Button } from "../ui/button";
+import { Loaded } from "../ui/loaded";
+import { DetailScreen, ScrollBody } from "../ui/screen";
+import { ActivityLog } from "./activity-log";
+import { CommandTiles } from "./command-tiles";
+import { HardwarePanel } from "./hardware-panel";
+import { ModeAndTags } from "./mode-and-tags";
+import { TripList } from "./trip-list";
+import { VehicleOverview } from "./vehicle-overview";
+
+/** Its top is drawn from the live fleet until the server answers, so it opens at once, and offline. */
+export function VehicleDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useVehicleDetail(id);
+  const detail = query.data;
+  const live = useLiveVehicle(id);
+  const vehicle = detail ?? live;
+  const fixAge = useAge(detail?.fixAt);
+  const granted = useLocationGranted();
+
+  return (
+    <DetailScreen
+      codeTitle={!!vehicle}
+      title={vehicle?.code ?? "Vehicle"}
+      subtitle={dotted(vehicle?.model, detail && (fixAge ? `GPS fix ${fixAge}` : "No GPS fix"))}
+      footer={
+        granted &&
+        vehicle &&
+        isPlaced(vehicle) && (
+          <Button
+            label="Navigate"
+            icon="navigate"
+            kind="primary"
+            large
+            grow
+            onPress={() => openDirections(vehicle)}
+          />
+        )
+      }
+    >
+      <ScrollBody key={id}>
+        {vehicle && (
+          <>
+            <VehicleOverview vehicle={vehicle} rangeKm={detail?.rangeKm ?? null} />
+            <CommandTiles vehicle={vehicle} headlightOn={detail?.hardware.headlightOn ?? false}>
+              <ModeAndTags vehicle={vehicle} />
+            </CommandTiles>
+          </>
+        )}
+        <Loaded query={query}>
+          {(loaded) => (
+            <>
+              <HardwarePanel vehicle={loaded} />
+              <TripList vehicle={loaded} />
+              <ActivityLog activity={loaded.activity} />
+            </>
+          )}
+        </Loaded>
+      </ScrollBody>
+    </DetailScreen>
+  );
+}

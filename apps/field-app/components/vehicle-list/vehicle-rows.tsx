@@ -1,0 +1,118 @@
+import type { LiveFleet, LiveVehicle } from "@kerbhound/domain/live-fleet";
+import type { VehicleSort } from "@kerbhound/domain/vehicle-order";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useFilterStore } from "../../lib/filters/filter-store";
+import { useSteadyOrder } from "../../lib/filters/use-steady-order";
+import { findVehicle } from "../../lib/fleet/find-vehicle";
+import { countOf } from "../../lib/format/quantities";
+import { useMyPosition } from "../../lib/location/my-position";
+import { FLOATING, RADIUS } from "../../lib/theme/metrics";
+import { SelectAllButton } from "../selection/select-all-button";
+import { SelectableRow } from "../selection/selectable-row";
+import { Button } from "../ui/button";
+import { CardSlice } from "../ui/card";
+import { Column, Row } from "../ui/layout";
+import { LongList } from "../ui/long-list";
+import { Toolbar } from "../ui/screen";
+import { SortButton } from "./sort-button";
+
+/** The list lays out every row that it is given, so it is given more only as the user scrolls. */
+const ROWS_AT_A_TIME = 200;
+
+interface Props {
+  fleet: LiveFleet;
+  matches: readonly LiveVehicle[];
+  /** Changes when the user asks for something else, which starts the list from its top. */
+  question: string;
+  /** Search hits keep their own order, best first. */
+  ranked: boolean;
+  header: ReactElement;
+  empty: ReactElement | null;
+}
+
+export function VehicleRows({ fleet, matches, question, ranked, header, empty }: Props): ReactNode {
+  const list = useRef<FlashListRef<LiveVehicle>>(null);
+  const from = useMyPosition();
+  const { by, descending } = useFilterStore((state) => state.order);
+  const sort: VehicleSort =
+    by !== "distance"
+      ? { by, descending }
+      : from
+        ? { by, descending, from }
+        : { by: "battery", descending: false };
+  const asked = [question, sort.by, sort.descending].join();
+
+  const [refreshes, setRefreshes] = useState(0);
+  const refresh = useCallback(() => setRefreshes((count) => count + 1), []);
+  useFocusEffect(refresh);
+  const { rows, changedCount } = useSteadyOrder(
+    matches,
+    ranked ? null : sort,
+    [asked, refreshes].join(),
+  );
+
+  const [reach, setReach] = useState({ asked, rows: ROWS_AT_A_TIME });
+  const data = rows
+    .slice(0, reach.asked === asked ? reach.rows : ROWS_AT_A_TIME)
+    .map((row) => findVehicle(fleet, row.id) ?? row);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
+
+  const renderItem = useCallback(
+    ({ item, index }: { item: LiveVehicle; index: number }) => (
+      <CardSlice first={index === 0} last={index === rows.length - 1}>
+        <SelectableRow vehicle={item} />
+      </CardSlice>
+    ),
+    [rows.length],
+  );
+
+  return (
+    <Column grow>
+      {rows.length > 0 && (
+        <Toolbar>
+          <Row spread wrap gap={0} style={styles.links}>
+            <SelectAllButton vehicles={matches} kind="link" />
+            {!ranked && (
+              <SortButton by={sort.by} descending={sort.descending} located={from !== null} />
+            )}
+          </Row>
+        </Toolbar>
+      )}
+      <LongList
+        ref={list}
+        data={data}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        onEndReachedThreshold={3}
+        onEndReached={() => setReach({ asked, rows: data.length + ROWS_AT_A_TIME })}
+        refreshing={false}
+        onRefresh={refresh}
+      />
+      {changedCount > 0 && (
+        <View style={styles.refresh}>
+          <Button
+            label={`Show ${countOf(changedCount, "change")}`}
+            icon="refresh-outline"
+            onPress={refresh}
+          />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { marginHorizontal: -8, marginTop: -4 },
+  refresh: {
+    ...FLOATING,
+    position: "absolute",
+    bottom: 12,
+    alignSelf: "center",
+    borderRadius: RADIUS.button,
+  },
+});

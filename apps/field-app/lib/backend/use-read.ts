@@ -1,0 +1,54 @@
+import type { Paged } from "@kerbhound/domain/primitives";
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import { useBackend, type Call } from "./backend";
+
+/** Keys follow paths, so invalidating `pathKey("/tasks")` refreshes every list and detail under it. */
+export function pathKey(path: string): string[] {
+  return path.split("/").slice(1);
+}
+
+/** Builds a path from ids that may come from a link, which must stay one segment each. */
+export function pathTo(...segments: string[]): string {
+  return `/${segments.map(encodeURIComponent).join("/")}`;
+}
+
+/** A query that rests while its screen is hidden, and refreshes when it shows again. */
+export function useRead<Reply>(
+  call: Call<Reply>,
+  options: Omit<UseQueryOptions<Reply>, "queryKey" | "queryFn"> = {},
+): UseQueryResult<Reply> {
+  const backend = useBackend();
+  return useQuery({
+    queryKey: call.params ? [...pathKey(call.path), call.params] : pathKey(call.path),
+    queryFn: () => backend(call),
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}
+
+export type PagedRead<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
+
+/** The same for a list that is paged with `?after=`. */
+export function usePagedRead<Page extends Paged<unknown>>(
+  call: Call<Page>,
+  options: { refetchInterval?: number } = {},
+): PagedRead<Page> {
+  const backend = useBackend();
+  return useInfiniteQuery({
+    queryKey: [...pathKey(call.path), { ...call.params, paged: true }],
+    queryFn: ({ pageParam }) => backend({ ...call, params: { ...call.params, after: pageParam } }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: Page) => page.next,
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}

@@ -1,0 +1,4 @@
+/** The list without the value if it had it, else with it. */
+export function toggled<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

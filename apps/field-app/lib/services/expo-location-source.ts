@@ -1,0 +1,17 @@
+import * as Location from "expo-location";
+
+import type { LocationSource } from "./services";
+
+export const expoLocationSource: LocationSource = {
+  async watch(onPosition, { ask }) {
+    const { granted } = await (ask
+      ? Location.requestForegroundPermissionsAsync()
+      : Location.getForegroundPermissionsAsync());
+    if (!granted) return null;
+    const watch = await Location.watchPositionAsync(
+      { accuracy: Location.Accuracy.High, distanceInterval: 10, timeInterval: 3000 },
+      ({ coords }) => onPosition({ lat: coords.latitude, lng: coords.longitude }),
+    );
+    return () => watch.remove();
+  },
+};

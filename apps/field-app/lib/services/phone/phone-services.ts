@@ -1,0 +1,44 @@
+import axios from "axios";
+import Constants from "expo-constants";
+import * as SecureStore from "expo-secure-store";
+import { Storage } from "expo-sqlite/kv-store";
+import { z } from "zod";
+
+import { expoLocationSource } from "../expo-location-source";
+import { createNetinfoMonitor } from "../netinfo-monitor";
+import type { Services } from "../services";
+import { CameraScanner } from "./camera-scanner";
+import { GoogleMapSurface } from "./google-map-surface";
+
+const TOKEN_KEY = "kerbhound.token";
+/** A backup restored to another phone must not carry the session along. */
+const THIS_PHONE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/** Only a phone's entry may import this file: its libraries break a browser as they load. */
+export function createPhoneServices(): Services {
+  const serverUrl = z
+    .url("The app was built without KERBHOUND_SERVER_URL")
+    .parse(Constants.expoConfig?.extra?.serverUrl);
+  return {
+    http: axios.create({ baseURL: serverUrl }),
+    tokenStore: {
+      read: () => SecureStore.getItemAsync(TOKEN_KEY),
+      write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, THIS_PHONE_ONLY),
+      clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+    },
+    storage: {
+      read: (key) => Storage.getItemAsync(key),
+      write: (key, value) => Storage.setItemAsync(key, value),
+      remove: async (keys) => {
+        // Not multiRemove: its exclusive transaction makes writes from elsewhere fail meanwhile.
+        for (const key of keys) await Storage.removeItemAsync(key);
+      },
+      keys: () => Storage.getAllKeysAsync(),
+    },
+    location: expoLocationSource,
+    network: createNetinfoMonitor(serverUrl),
+    push: null,
+    MapSurface: GoogleMapSurface,
+    CodeScanner: CameraScanner,
+  };
+}

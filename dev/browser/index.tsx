@@ -1,0 +1,41 @@
+import "@expo/metro-runtime";
+
+import { KerbhoundRoot } from "@kerbhound/field-app/components/shell/kerbhound-root";
+import { createNetinfoMonitor } from "@kerbhound/field-app/lib/services/netinfo-monitor";
+import type { Services } from "@kerbhound/field-app/lib/services/services";
+import axios from "axios";
+import { registerRootComponent } from "expo";
+import type { ReactNode } from "react";
+
+import { browserTokenStore, indexedStorage } from "./browser-stores";
+import { devChoice } from "./dev-choice";
+import { devLocation } from "./dev-location";
+import { Desk, isDesk } from "./frame/desk";
+import { MailNotification } from "./frame/mail-notification";
+import { LeafletSurface } from "./map/leaflet-surface";
+import { ScriptedScanner } from "./scripted-scanner";
+
+/** The dev stack passes this path on to the real server. */
+const SERVER_URL = "/api";
+
+const services: Services = {
+  http: axios.create({ baseURL: SERVER_URL }),
+  tokenStore: browserTokenStore,
+  storage: indexedStorage,
+  location: devLocation(devChoice("location")),
+  network: createNetinfoMonitor(SERVER_URL),
+  push: null,
+  MapSurface: LeafletSurface,
+  CodeScanner: ScriptedScanner,
+};
+
+function AppInBrowser(): ReactNode {
+  return (
+    <>
+      <KerbhoundRoot services={services} />
+      <MailNotification />
+    </>
+  );
+}
+
+registerRootComponent(isDesk() ? Desk : AppInBrowser);
