@@ -46,6 +46,5 @@ export function devRoutes({ info, inbox, relay }: DevSources): Router {
         .type("application/vnd.mapbox-vector-tile")
         .set("Cache-Control", "max-age=86400")
         .send(tiles.get(params.name) ?? Buffer.alloc(0)),
-    )
-    .use((_request, response) => response.sendStatus(404));
+    );
 }

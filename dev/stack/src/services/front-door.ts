@@ -44,6 +44,7 @@ async function listenFrom(server: Server, port: number, host: string): Promise<n
 
 /** One origin for the app, the server and the dev routes, so that the product needs no CORS. */
 export async function startFrontDoor(options: FrontDoorOptions): Promise<FrontDoor> {
+  // Other paths under /dev fall through, since Metro serves the bundle from /dev/browser.
   const routes = express().use("/api", passTo(options.serverUrl)).use("/dev", devRoutes(options));
   const server = createServer(routes);
 

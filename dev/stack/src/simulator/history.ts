@@ -63,7 +63,8 @@ function* pastTrips(
     trait === "offline" && lastSeenAt
       ? Date.parse(lastSeenAt)
       : toMs - (HOURS_UNRIDDEN[trait] ?? 0) * HOUR_MS;
-  let end: Position = vehicle;
+  // Nobody rode the stray to where it is.
+  let end = trait === "stray" ? kerbIn(homeDistrict(serial), random) : vehicle;
   let endedMs = busyHoursBefore(untilMs, random.between(0, HOURS_BETWEEN_TRIPS));
   do {
     const leftAt = kerbIn(homeDistrict(serial), random);
@@ -79,11 +80,15 @@ function* pastTrips(
   } while (serial <= LAST_SERIAL_WITH_FULL_HISTORY);
 }
 
-function complaintsAbout({ deviceId, code }: Vehicle, { fromMs, toMs }: Period): SentRiderEvent[] {
+function complaintsAbout(
+  { deviceId, code }: Vehicle,
+  { fromMs, toMs }: Period,
+  random: SeededRandom,
+): SentRiderEvent[] {
   const complaint = COMPLAINTS[traitOf(code)];
   if (!complaint) return [];
   return complaint.hoursAgo
-    .map((hours) => Math.round(toMs - hours * HOUR_MS))
+    .map((hours) => Math.round(toMs - hours * random.between(0.7, 1.1) * HOUR_MS))
     .filter((atMs) => atMs > fromMs)
     .map((atMs) => ({
       id: `${atMs}-${deviceId}`,
@@ -112,7 +117,7 @@ export async function sendHistory(
     ),
     gateway.send("rider-events", [
       ...searchesBetween(period.fromMs, toMs, random),
-      ...onStreet.flatMap((vehicle) => complaintsAbout(vehicle, period)),
+      ...onStreet.flatMap((vehicle) => complaintsAbout(vehicle, period, random)),
     ]),
   ]);
 }
