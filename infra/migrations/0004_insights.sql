@@ -66,6 +66,11 @@ CREATE INDEX trips_by_start_square
   ON trips (fleet_id, (floor(start_lat * 1000)::int), (floor(start_lng * 1000)::int), started_at)
   WHERE start_lng IS NOT NULL;
 
+-- Statistics say that a fleet added since they were taken has no rows, and then any index that
+-- starts with fleet_id looks as good as the right one. Without them, the narrowest index wins.
+ALTER TABLE trips ALTER fleet_id SET STATISTICS 0;
+ALTER TABLE rider_events ALTER fleet_id SET STATISTICS 0;
+
 -- Trip starts by H3 cell, one row an hour, so that a run need not read weeks of trips.
 CREATE TABLE hourly_starts (
   fleet_id uuid NOT NULL REFERENCES fleets,

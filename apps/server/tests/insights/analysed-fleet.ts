@@ -15,16 +15,18 @@ export function tripOf(deviceId, hoursAgo, { minutes = 10, distanceKm = 2, from 
   return { id: randomUUID(), deviceId, startedAt, endedAt, distanceKm, ...start };
 }
 
-/** Trips at a steady rate, day and night, up to now. */
+/** Trips at a steady rate, day and night, from a whole hour up to now. Newest first. */
 export function steadyTrips(deviceId, days, perHour, from = place()) {
-  return Array.from({ length: days * 24 * perHour }, (_, index) =>
+  const hours = days * 24 + (Date.now() % HOUR_MS) / HOUR_MS;
+  return Array.from({ length: Math.ceil(hours * perHour) }, (_, index) =>
     tripOf(deviceId, index / perHour, { from, minutes: 1 }),
   );
 }
 
 /** A test fleet that is fed through the gateway's calls and read through the operator's. */
-export async function createAnalysedFleet(server, options = {}) {
-  const fleet = await server.createFleet(options);
+export async function createAnalysedFleet(server) {
+  // A zone without summer time, so that steady demand is steady on any date.
+  const fleet = await server.createFleet({ timezone: "Asia/Tokyo" });
   async function send(call, items) {
     expect((await fleet.gateway.post(`/gateway/${call}`, items)).body.rejected).toEqual([]);
   }

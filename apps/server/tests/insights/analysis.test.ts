@@ -108,7 +108,7 @@ test("a vehicle is passed over only by the trips that start beside it", async ()
   const [favourite, shunned] = await fleet.addVehicles(2, place(30, 30));
   const [roundTheCorner] = await fleet.addVehicles(1, place(-40, -40));
   const earlier = [tripOf(shunned, 30), tripOf(roundTheCorner, 30)];
-  await fleet.send("trips", [...earlier, ...steadyTrips(favourite, 1, 2)]);
+  await fleet.send("trips", [...earlier, ...steadyTrips(favourite, 1, 2).slice(0, 48)]);
   expect(await titlesAfterRun(fleet)).toEqual(["Riders pass over V-2"]);
   expect((await fleet.open())[0].message).toContain("48 trips started within 50 m");
 });
@@ -136,7 +136,7 @@ test("a search that had a vehicle near, or led to a ride, is no missed demand", 
 
 test("trips count once when sent twice, and where they started once that is known", async () => {
   const fleet = await healthyFleet();
-  const trips = steadyTrips(fleet.workhorse, 30, 2, STATION);
+  const trips = steadyTrips(fleet.workhorse, 10, 2, STATION);
   await fleet.send(
     "trips",
     trips.map(({ id, deviceId, startedAt }) => ({ id, deviceId, startedAt })),

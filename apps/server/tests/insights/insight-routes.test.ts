@@ -1,7 +1,7 @@
-import { applyFeed } from "@kerbhound/domain/feed-merge";
 import { insightPageSchema } from "@kerbhound/domain/insight";
 import { expect, test } from "vitest";
 
+import { pollingClient } from "../support/polling-client.ts";
 import { startTestServer } from "../support/test-server.ts";
 import { createAnalysedFleet } from "./analysed-fleet.ts";
 import { place } from "./street-scene.ts";
@@ -105,14 +105,8 @@ test("only the fleet's own supervisor dismisses, and no other fleet sees it", as
 
 test("flags reach a polling phone as findings are raised and dismissed", async () => {
   const { fleet, flat, path } = await fleetWithCluster();
-  let live;
-  async function polledFlags() {
-    const { body } = await fleet.operator.get(
-      `/vehicles/feed${live ? `?since=${live.cursor}` : ""}`,
-    );
-    live = applyFeed(live, body);
-    return live.vehicles.map(({ flags }) => flags.join());
-  }
+  const phone = pollingClient(fleet.operator);
+  const polledFlags = async () => (await phone.poll()).map(({ flags }) => flags.join());
   await expect.poll(polledFlags).toEqual(Array(4).fill("low_battery_cluster"));
   await fleet.report([flat[0]], { tippedOver: true });
   await fleet.analyse();

@@ -1,6 +1,7 @@
 import type { Position } from "@kerbhound/domain/geo";
 import { Injectable } from "@nestjs/common";
 
+import { collectUnhurried, eachUnhurried, mapUnhurried } from "../../common/unhurried.ts";
 import type { Finding } from "../insights/insights.types.ts";
 import type { FleetMoment, RiderRecord, StartsProbe, StreetVehicle } from "./analysis.types.ts";
 import { HISTORY_MS } from "./demand/demand-cells.ts";
@@ -18,7 +19,6 @@ import { isRideable } from "./detectors/vehicle-rules.ts";
 import { EvidenceRepository } from "./evidence.repository.ts";
 import { NearbyStartsRepository } from "./nearby-starts.repository.ts";
 import { PointGrid } from "./point-grid.ts";
-import { collectUnhurried, eachUnhurried, mapUnhurried } from "./unhurried.ts";
 import { vanStops, WALK_M, type VanStop } from "./van-stops.ts";
 
 /** Gathers the evidence on a fleet's vehicles, and hands it to the four detectors that judge them. */

@@ -35,7 +35,7 @@ export class FindingsService {
         return { raised: 0, updated: 0, closed: 0 };
       }
       const known = await this.findings.listKnown(fleetId);
-      const { raised, updated, closedIds } = reconcileFindings(found, known);
+      const { raised, updated, closedIds } = await reconcileFindings(found, known);
       await this.push.announce(fleetId, await this.findings.raise(fleetId, raised));
       // Last, since a dismissal waits on these rows while it holds the fleet's write turn.
       await this.findings.update(fleetId, updated);

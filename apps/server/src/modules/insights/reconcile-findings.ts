@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
+import { eachUnhurried, mapUnhurried } from "../../common/unhurried.ts";
 import type { Finding, KnownFinding } from "./insights.types.ts";
 
 interface FindingChanges {
@@ -33,21 +34,24 @@ function likenesses(found: Finding, knownBySubject: Map<string, KnownFinding[]>)
 }
 
 /** What must be stored so that the open findings are those just found, less the dismissed. */
-export function reconcileFindings(allFound: Finding[], allKnown: KnownFinding[]): FindingChanges {
+export async function reconcileFindings(
+  allFound: Finding[],
+  allKnown: KnownFinding[],
+): Promise<FindingChanges> {
   const knownBySubject = new Map<string, KnownFinding[]>();
-  for (const known of allKnown) {
+  await eachUnhurried(allKnown, (known) => {
     for (const subject of subjectsOf(known)) {
       knownBySubject.set(subject, knownBySubject.get(subject)?.concat(known) ?? [known]);
     }
-  }
-  const likestFirst = allFound
-    .flatMap((found) => likenesses(found, knownBySubject))
+  });
+  const likestFirst = (await mapUnhurried(allFound, (found) => likenesses(found, knownBySubject)))
+    .flat()
     .sort((a, b) => b.shared - a.shared || Number(a.known.dismissed) - Number(b.known.dismissed));
 
   const unplaced = new Set(allFound);
   const unseen = new Set(allKnown.filter(({ dismissed }) => !dismissed));
   const updated: KnownFinding[] = [];
-  for (const { found, known } of likestFirst) {
+  await eachUnhurried(likestFirst, ({ found, known }) => {
     // A dismissal covers every piece of a group that splits. An open finding follows the largest.
     if (known.dismissed) unplaced.delete(found);
     else if (unseen.has(known) && unplaced.delete(found)) {
@@ -55,6 +59,6 @@ export function reconcileFindings(allFound: Finding[], allKnown: KnownFinding[])
       const current = { ...known, ...found };
       if (!isDeepStrictEqual(current, known)) updated.push(current);
     }
-  }
+  });
   return { raised: [...unplaced], updated, closedIds: [...unseen].map(({ id }) => id) };
 }

@@ -1,10 +1,11 @@
-import { batchSchema, type BatchReceipt } from "@kerbhound/domain/gateway-batch";
-import { RIDER_EVENT_RULES } from "@kerbhound/domain/rider-event";
-import { Body, Controller, HttpCode, Post } from "@nestjs/common";
+import type { BatchReceipt, GatewayBatch } from "@kerbhound/domain/gateway-batch";
+import { RIDER_EVENT_RULES, type RiderEvent } from "@kerbhound/domain/rider-event";
+import { Controller, HttpCode, Post } from "@nestjs/common";
 
 import { Caller, OpenTo } from "../../common/access/access.decorators.ts";
 import type { GatewayCaller } from "../../common/access/access.types.ts";
 import { Replies } from "../../common/replies.decorator.ts";
+import { BatchBody } from "../gateway/batch-body.decorator.ts";
 import { RiderEventsService } from "./rider-events.service.ts";
 
 @Controller("gateway/rider-events")
@@ -17,8 +18,8 @@ export class RiderEventsController {
   @Replies("Stores riders' searches, failed unlocks and reports")
   take(
     @Caller() { fleetId }: GatewayCaller,
-    @Body({ schema: batchSchema(RIDER_EVENT_RULES) }) body: unknown[],
+    @BatchBody(RIDER_EVENT_RULES) batch: GatewayBatch<RiderEvent>,
   ): Promise<BatchReceipt> {
-    return this.events.take(fleetId, body);
+    return this.events.take(fleetId, batch);
   }
 }

@@ -1,7 +1,7 @@
 import type { Position } from "@kerbhound/domain/geo";
 
+import { eachUnhurried } from "../../../common/unhurried.ts";
 import type { SpotRoom, StreetVehicle } from "../analysis.types.ts";
-import { eachUnhurried } from "../unhurried.ts";
 import {
   cellAt,
   CHART_HOURS,

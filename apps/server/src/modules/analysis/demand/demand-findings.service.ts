@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from "@kerbhound/domain/durations";
 import type { Position } from "@kerbhound/domain/geo";
 import { Injectable } from "@nestjs/common";
 
+import { mapUnhurried } from "../../../common/unhurried.ts";
 import { FindingsService } from "../../insights/findings.service.ts";
 import type { Finding } from "../../insights/insights.types.ts";
 import type { FleetMoment, StreetVehicle } from "../analysis.types.ts";
@@ -10,7 +11,6 @@ import { isRideable } from "../detectors/vehicle-rules.ts";
 import { EvidenceRepository } from "../evidence.repository.ts";
 import { NearbyStartsRepository } from "../nearby-starts.repository.ts";
 import { PointGrid } from "../point-grid.ts";
-import { mapUnhurried } from "../unhurried.ts";
 import { WINDOW_HOURS, type DemandOutlook } from "./demand-cells.ts";
 
 /** A trip that starts near a search this soon after it is taken to be that rider's. */

@@ -64,6 +64,7 @@ export class DemandForecaster {
   private readonly city = new WeekTally();
   private readonly latestStarts = new Map<number, number>();
   private readonly daysWithStarts = new Set<number>();
+  private firstHour = Infinity;
 
   constructor(private readonly currentHour: number) {}
 
@@ -84,6 +85,7 @@ export class DemandForecaster {
     tally.add(hour, weighted);
     this.city.add(hour, weighted);
     this.daysWithStarts.add(Math.floor(hour / DAY));
+    this.firstHour = Math.min(this.firstHour, hour);
   }
 
   /** For each cell with any history, the starts expected in each of `hours`. */
@@ -110,7 +112,7 @@ export class DemandForecaster {
     const observed = new WeekTally();
     for (const day of this.daysWithStarts) {
       const end = Math.min((day + 1) * DAY, this.currentHour - LEVEL_HOURS);
-      for (let hour = day * DAY; hour < end; hour++) {
+      for (let hour = Math.max(day * DAY, this.firstHour); hour < end; hour++) {
         observed.add(hour, this.recency(hour, HISTORY_HALF_LIFE));
       }
     }

@@ -2,9 +2,9 @@ import { tzOffset } from "@date-fns/tz";
 import { HOUR_MS, MINUTE_MS } from "@kerbhound/domain/durations";
 import { Injectable } from "@nestjs/common";
 
+import { eachUnhurried, mapUnhurried } from "../../../common/unhurried.ts";
 import { Postgres } from "../../../common/database/postgres.ts";
 import type { FleetMoment } from "../analysis.types.ts";
-import { eachUnhurried, mapUnhurried } from "../unhurried.ts";
 import {
   cellAt,
   CHART_HOURS,

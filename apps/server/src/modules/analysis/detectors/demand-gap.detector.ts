@@ -3,6 +3,7 @@ import { HOUR_MS } from "@kerbhound/domain/durations";
 import { metresBetween, NEAR_ME_M } from "@kerbhound/domain/geo";
 import type { DemandGap } from "@kerbhound/domain/insight";
 
+import { eachUnhurried, mapUnhurried } from "../../../common/unhurried.ts";
 import type { Finding } from "../../insights/insights.types.ts";
 import type { FleetMoment, SpotRoom } from "../analysis.types.ts";
 import {
@@ -15,7 +16,6 @@ import {
 import { CHART_HOURS_BEFORE, WINDOW_HOURS } from "../demand/demand-cells.ts";
 import { SpareVehicles } from "../demand/spare-vehicles.ts";
 import { PointGrid } from "../point-grid.ts";
-import { eachUnhurried, mapUnhurried } from "../unhurried.ts";
 import { clockTime, counted, sentences } from "../wording.ts";
 import { severity } from "./finding-parts.ts";
 
