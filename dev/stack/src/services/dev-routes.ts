@@ -1,3 +1,6 @@
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+
 import type { Position } from "@kerbhound/domain/geo";
 import type { Role } from "@kerbhound/domain/operator";
 import { Router } from "express";
@@ -5,8 +8,13 @@ import { Router } from "express";
 import { readChicagoTiles } from "../fleets/chicago-tiles.ts";
 import type { Inbox } from "./inbox.ts";
 import type { PushRelay } from "./push-relay.ts";
+import { repositoryPath } from "./repository-path.ts";
 
 const MAILS_SHOWN = 20;
+/** Served whole, since Metro warns about the url() rules in a style sheet that it bundles. */
+const LEAFLET_CSS = createRequire(repositoryPath("dev/browser/")).resolve(
+  "leaflet/dist/leaflet.css",
+);
 
 export interface Login {
   email: string;
@@ -41,6 +49,9 @@ export function devRoutes({ info, inbox, relay }: DevSources): Router {
         .map(({ token, ...push }) => push);
       response.json({ items });
     })
+    .get("/leaflet.css", (_request, response) =>
+      response.type("css").send(readFileSync(LEAFLET_CSS)),
+    )
     .get("/tiles/:name.mvt", ({ params }, response) =>
       response
         .type("application/vnd.mapbox-vector-tile")
