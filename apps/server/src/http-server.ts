@@ -10,11 +10,21 @@ import { serveOpenApi } from "./common/open-api.ts";
 import type { Settings } from "./config/settings.ts";
 import { ServerModule } from "./server.module.ts";
 
-/** The server sends data and never a page, so a browser may load nothing on its behalf. */
-const NO_CONTENT_ALLOWED = {
-  useDefaults: false,
-  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-};
+/** The server sends data and never a page, so the headers that guard pages stay off each poll. */
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
 
 /** Longer than a load balancer's usual minute, so that it never reuses a closing connection. */
 const KEEP_ALIVE_MS = 75 * SECOND_MS;
@@ -33,7 +43,7 @@ export async function startHttpServer(
   });
   app.set("etag", false);
   app.set("trust proxy", settings.TRUST_PROXY);
-  app.use(requestLog(log), helmet({ contentSecurityPolicy: NO_CONTENT_ALLOWED }), compression());
+  app.use(requestLog(log), securityHeaders, compression());
   serveOpenApi(app);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   await app.listen(settings.PORT, settings.HOST);

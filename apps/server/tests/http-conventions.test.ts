@@ -60,6 +60,7 @@ test("a fault of the server's is logged with its cause under the reply's id, and
         fleetId: id,
         cause: expect.stringContaining('check constraint "broken"'),
       },
+      { requestId: headers.get("X-Request-Id"), status: 500 },
     ]);
   expect(JSON.stringify(lines)).not.toContain("private");
 });

@@ -1,9 +1,17 @@
 import { STATUS_CODES } from "node:http";
 
 import type { ErrorReply } from "@kerbhound/domain/primitives";
-import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from "@nestjs/common";
+import {
+  Catch,
+  HttpException,
+  Inject,
+  type ArgumentsHost,
+  type ExceptionFilter,
+} from "@nestjs/common";
 import type { Response } from "express";
 
+import { LOG, type Log } from "../logging/log.ts";
+import { logFailure } from "../logging/request-log.ts";
 import { Refusal } from "./refusal.ts";
 
 function asRefusal(error: unknown): Refusal {
@@ -20,11 +28,12 @@ function asRefusal(error: unknown): Refusal {
 
 @Catch()
 export class ErrorReplyFilter implements ExceptionFilter {
+  constructor(@Inject(LOG) private readonly log: Log) {}
+
   catch(error: unknown, host: ArgumentsHost): void {
     const response = host.switchToHttp().getResponse<Response>();
     const { status, code, message, details } = asRefusal(error);
-    // The request's log line carries this as its cause.
-    if (status >= 500) response.err = error instanceof Error ? error : new Error(String(error));
+    if (status >= 500) logFailure(this.log, response, error);
     if (response.headersSent) {
       response.destroy();
       return;

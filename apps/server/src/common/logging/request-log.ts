@@ -1,53 +1,55 @@
 import { randomUUID } from "node:crypto";
 
-import type { Response } from "express";
-import type { LevelWithSilent } from "pino";
-import { pinoHttp, type HttpLogger } from "pino-http";
+import type { RequestHandler, Response } from "express";
+import type { Level } from "pino";
 
 import type { CallerRequest } from "../access/access.types.ts";
 import { explainError } from "../errors/explain-error.ts";
 import { Refusal } from "../errors/refusal.ts";
 import type { Log } from "./log.ts";
 
-function levelOf(request: CallerRequest, { statusCode, err }: Response): LevelWithSilent {
-  if (err || statusCode >= 500) return "error";
-  // Polls and reports come thousands a second, and would bury the rest.
-  const routine = request.method === "GET" || request.caller?.kind === "gateway";
-  return routine && statusCode < 400 ? "debug" : "info";
-}
+const REQUEST_ID = "X-Request-Id";
 
 /** No header, query, body or error's own fields: any of them may hold a code, a token or a key. */
-function lineFor(request: CallerRequest, { statusCode, err }: Response, ms: number): object {
-  const { id, method, path, caller } = request;
+function lineFor(response: Response): object {
+  const { method, path, caller, ip }: CallerRequest = response.req;
   return {
-    requestId: id,
+    requestId: response.getHeader(REQUEST_ID),
     method,
     path,
-    status: statusCode,
-    ms,
     fleetId: caller?.fleetId,
     operatorId: caller?.kind === "operator" ? caller.id : undefined,
-    ip: caller ? undefined : request.ip,
-    cause: err && explainError(err),
-    stack: err instanceof Refusal ? undefined : err?.stack,
+    ip: caller ? undefined : ip,
   };
 }
 
-/** Writes one short line a request, under the id that the reply gives as X-Request-Id. */
-export function requestLog(log: Log): HttpLogger<CallerRequest, Response> {
-  return pinoHttp<CallerRequest, Response>({
-    logger: log,
-    wrapSerializers: false,
-    serializers: { req: () => undefined },
-    genReqId: (_request, response) => {
-      const id = randomUUID();
-      response.setHeader("X-Request-Id", id);
-      return id;
-    },
-    customLogLevel: levelOf,
-    customSuccessObject: (request, response, { responseTime }) =>
-      lineFor(request, response, responseTime),
-    customErrorObject: (request, response, _error, { responseTime }) =>
-      lineFor(request, response, responseTime),
-  });
+function levelOf(request: CallerRequest, status: number): Level {
+  // Polls and reports come thousands a second, and would bury the rest.
+  const routine = request.method === "GET" || request.caller?.kind === "gateway";
+  return routine && status < 400 ? "debug" : "info";
+}
+
+/**
+ * Writes one short line a request, under an id that the reply carries too. Not pino-http, which
+ * builds a logger for every poll, written or not.
+ */
+export function requestLog(log: Log): RequestHandler {
+  return (request, response, next) => {
+    const startedAt = performance.now();
+    response.setHeader(REQUEST_ID, randomUUID());
+    response.on("close", () => {
+      const level = levelOf(request, response.statusCode);
+      if (!log.isLevelEnabled(level)) return;
+      const line = { ...lineFor(response), ms: Math.round(performance.now() - startedAt) };
+      if (response.headersSent) log[level]({ ...line, status: response.statusCode }, "Answered");
+      else log[level](line, "The caller hung up");
+    });
+    next();
+  };
+}
+
+/** A line of its own, since the caller may have hung up long before the failure. */
+export function logFailure(log: Log, response: Response, error: unknown): void {
+  const stack = error instanceof Error && !(error instanceof Refusal) ? error.stack : undefined;
+  log.error({ ...lineFor(response), cause: explainError(error), stack }, "A request failed");
 }
