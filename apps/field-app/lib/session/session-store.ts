@@ -1,12 +1,12 @@
-import { meSchema, type Me } from "@kerbhound/domain/me";
+import type { Me } from "@kerbhound/domain/me";
 import { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 
 import type { Services } from "../services/services";
-import { cacheKey, clearCache, readSaved, remember, save } from "../storage/saved-json";
+import { cacheKey, clearCache, save } from "../storage/saved-json";
 
-const ME_KEY = cacheKey("me");
-const awaitedCodeSchema = z.object({ email: z.string(), sentAtMs: z.number() });
+export const ME_KEY = cacheKey("me");
+export const awaitedCodeSchema = z.object({ email: z.string(), sentAtMs: z.number() });
 export type AwaitedCode = z.infer<typeof awaitedCodeSchema>;
 
 interface SessionState {
@@ -30,21 +30,6 @@ export function createSessionBoundStore<State>(initial: State): UseBoundStore<St
     if (before.session && !session) store.setState(initial, true);
   });
   return store;
-}
-
-export async function restoreSession({ tokenStore, storage }: Services): Promise<void> {
-  const [token, me] = await Promise.all([
-    // The keystore can lose its key, as after a restore to a new phone. Signing in mends that.
-    tokenStore.read().catch(() => null),
-    readSaved(storage, ME_KEY, meSchema),
-    remember(
-      storage,
-      "sign-in",
-      useSessionStore,
-      z.object({ awaitedCode: awaitedCodeSchema.nullable() }),
-    ),
-  ]);
-  if (token && me) useSessionStore.setState({ session: { token, me } });
 }
 
 export async function beginSession(

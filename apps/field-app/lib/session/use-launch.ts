@@ -10,9 +10,9 @@ import { useServices } from "../services/services";
 import { preferencesSchema, usePreferencesStore } from "../settings/preferences-store";
 import { cacheKey, remember } from "../storage/saved-json";
 import { loadFonts } from "../theme/fonts";
-import { restoreSession } from "./session-store";
+import { restoreSession } from "./restore-session";
 
-/** True once the fonts and all that the phone remembers have loaded. None of it needs the network. */
+/** True once the fonts and all that the phone remembers have loaded. */
 export function useLaunch(): boolean {
   const services = useServices();
   const [launched, setLaunched] = useState(false);
