@@ -13,6 +13,9 @@ export class StackLifetime {
     setMaxListeners(0, this.signal);
     for (const name of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(name, () => this.end(0));
     process.on("uncaughtException", (error) => this.fail(error));
+    // A signal sent to npm alone ends the shell between it and this process, and goes no further.
+    const parent = process.ppid;
+    setInterval(() => process.ppid !== parent && this.end(0), 250).unref();
   }
 
   /** For a child that was given the signal and is meant to finish. */

@@ -48,3 +48,16 @@ export async function warmBundle(url: string, signal: AbortSignal): Promise<bool
   }
   return page.ok;
 }
+
+/**
+ * Passes on Expo's warnings and errors with the lines under them. Its greeting names a port that is
+ * not the one to open, and its chatter would bury the sign-in codes.
+ */
+export function troubleOnly(print: (line: string) => void): (line: string) => void {
+  let inTrouble = false;
+  return (line) => {
+    if (/\b(LOG|INFO|Bundled|Waiting on)\b/.test(line)) inTrouble = false;
+    else if (/\b(WARN|ERROR|failed)\b|Error\b/.test(line)) inTrouble = true;
+    if (inTrouble) print(line);
+  };
+}

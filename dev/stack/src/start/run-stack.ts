@@ -13,7 +13,7 @@ import { serverCaller } from "../services/server-caller.ts";
 import { runAdmin, startServerProcess } from "../services/server-process.ts";
 import { lanAddress } from "./lan-address.ts";
 import type { StackLifetime } from "./lifetime.ts";
-import { startMetro, warmBundle } from "./metro.ts";
+import { startMetro, troubleOnly, warmBundle } from "./metro.ts";
 import type { DevOptions } from "./options.ts";
 import { chooseFleet, runFleet } from "./run-fleet.ts";
 import { printMail, printOutputOf, printProgress, printWelcome } from "./terminal.ts";
@@ -64,12 +64,7 @@ export async function runStack(options: DevOptions, lifetime: StackLifetime): Pr
 
   async function startAppSide(): Promise<void> {
     printProgress(phone ? "Starting Expo" : "Bundling the app (a minute or so, the first time)");
-    // Expo's greeting names its own port, which is not the one to open.
-    let greeted = false;
-    const onLine = (line: string): void => {
-      if (greeted) printOutputOf("app")(line);
-      greeted ||= line.includes("Logs for your project");
-    };
+    const onLine = troubleOnly(printOutputOf("app"));
     await lifetime.needed(startMetro(metroUrl, phone ? origin : undefined, { signal, onLine }));
     if (phone) return;
     const built = await warmBundle(metroUrl, signal);
