@@ -1,5 +1,5 @@
 # From the repository's root: docker build -f infra/docker/Dockerfile -t kerbhound .
-ARG NODE_VERSION=20
+ARG NODE_VERSION=24
 
 FROM node:${NODE_VERSION}-slim AS build
 WORKDIR /app
