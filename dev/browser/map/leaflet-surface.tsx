@@ -1,5 +1,3 @@
-import "leaflet/dist/leaflet.css";
-
 import { MAX_ZOOM, MIN_ZOOM } from "@kerbhound/field-app/lib/map/camera";
 import type { MapSurfaceProps } from "@kerbhound/field-app/lib/services/map-surface";
 import { FONT } from "@kerbhound/field-app/lib/theme/metrics";

@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Kerbhound</title>
     <link rel="icon" href="/favicon.svg" />
+    <link rel="stylesheet" href="/dev/leaflet.css" />
     <style>
       html,
       body,

@@ -21,6 +21,7 @@ import { NotLoaded } from "../ui/loaded";
 import { NoVehicles } from "../vehicles/no-vehicles";
 import { FleetMap } from "./fleet-map";
 import { FloatingCard } from "./floating-card";
+import { HeaderFade } from "./header-fade";
 import { LassoCard } from "./lasso-card";
 import { LassoLayer } from "./lasso-layer";
 import { MapHeader } from "./map-header";
@@ -106,6 +107,7 @@ export function MapScreen(): ReactNode {
           cover={cover}
         />
       )}
+      <HeaderFade height={cover.top} />
       {view && lassoOn && (
         <LassoLayer
           onLoop={(loop) =>
