@@ -33,6 +33,9 @@ test("the OpenAPI document carries the rules of the schemas, and no broken refer
     items: { required: ["deviceId"], properties: { batteryPct: { maximum: 100 } } },
   });
   expect(schemaOf(responses["2XX"]).required).toEqual(["accepted", "rejected"]);
+  expect(document.paths["/vehicles/feed"].get.parameters).toMatchObject([
+    { name: "since", required: false },
+  ]);
   const referred = JSON.stringify(document).match(/(?<=#\/components\/schemas\/)\w+/g);
   expect(new Set(referred)).toEqual(new Set(Object.keys(document.components.schemas)));
 });

@@ -40,6 +40,8 @@ function describeRoutes(app: INestApplication): OpenAPIObject {
     operation.security = audiencesOf(app, operation.operationId)
       .filter((audience) => audience !== "anyone")
       .map((audience) => ({ [audience]: [] }));
+    // No route needs a query, but the generator overlooks a schema's `.optional()`.
+    for (const parameter of operation.parameters) parameter.required = parameter.in === "path";
   }
   return document;
 }
