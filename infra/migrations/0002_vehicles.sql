@@ -5,7 +5,9 @@ CREATE TABLE vehicles (
   -- Stands for the id in the live feed.
   key integer NOT NULL,
   code text NOT NULL,
-  device_id text NOT NULL,
+  -- Lower-cased by the server, since what lower() does depends on the database's locale.
+  folded_code text COLLATE "C" NOT NULL,
+  device_id text COLLATE "C" NOT NULL,
   -- When a swapped unit was fitted. What it reported before then is of some other vehicle.
   device_fitted_at timestamptz,
   model text NOT NULL,
@@ -23,12 +25,12 @@ CREATE TABLE vehicles (
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (fleet_id, id),
   UNIQUE (fleet_id, key),
-  UNIQUE (fleet_id, code),
+  UNIQUE (fleet_id, folded_code),
   UNIQUE (fleet_id, device_id)
 );
 CREATE INDEX ON vehicles (fleet_id, stamp);
 
--- What reports change, one row a vehicle. Nothing that changes is indexed, and pages keep room,
+-- What reports change, one row a vehicle. None of it is indexed, and pages keep room,
 -- so that an update stays in its page and touches no index.
 CREATE TABLE vehicle_telemetry (
   fleet_id uuid NOT NULL,
@@ -57,7 +59,11 @@ CREATE TABLE vehicle_telemetry (
   headlight_on boolean,
   tipped_over boolean,
   firmware text,
+  -- Copies from `vehicles`, so that a report finds its row without a join.
+  device_id text COLLATE "C" NOT NULL,
+  device_fitted_at timestamptz,
   PRIMARY KEY (fleet_id, vehicle_id),
+  UNIQUE (device_id, fleet_id),
   FOREIGN KEY (fleet_id, vehicle_id) REFERENCES vehicles
 ) WITH (fillfactor = 80);
 

@@ -19,16 +19,16 @@ test("registering again updates the model and nothing else", async () => {
 
 test("a code or a device cannot take another partner", async () => {
   const fleet = await createStockedFleet(server, 1);
-  const pairs = ["V-1 new", "V-9 d1", "V-2 007", "V-2 008", "V-3 007"].map((pair) =>
+  const pairs = ["v-1 new", "V-9 d1", "V-2 007", "v-2 008", "V-3 007"].map((pair) =>
     pair.split(" "),
   );
   const sent = pairs.map(([code, deviceId]) => ({ code, deviceId, model: "Bike" }));
   const { accepted, rejected } = await fleet.push("vehicles", sent);
   expect(accepted).toBe(1);
   expect(rejected.map(({ index, reason }) => [index, reason])).toEqual([
-    [0, "V-1 already has device d1"],
+    [0, "v-1 already has device d1"],
     [1, "Device d1 already belongs to V-1"],
-    [3, "Code V-2 is listed twice, first at index 2"],
+    [3, "Code v-2 is listed twice, first at index 2"],
     [4, "Device 007 is listed twice, first at index 2"],
   ]);
   expect(await fleet.list()).toMatchObject([{ deviceId: "d1" }, { deviceId: "007", mode: "live" }]);
@@ -64,7 +64,7 @@ test("a swapped unit fails pending commands and is not believed about its past",
   const [command] = await fleet.claim();
   const waitingJob = await fleet.sendJob("hardware", { action: "ring" }, [id]);
 
-  expect(await registry.setDevice(fleet.id, "V-1", "spare")).toMatchObject({ deviceId: "spare" });
+  expect(await registry.setDevice(fleet.id, "v-1", "spare")).toMatchObject({ deviceId: "spare" });
   expect(await fleet.claim()).toEqual([]);
   expect((await fleet.push("commands/results", [{ id: command.id, ok: true }])).accepted).toBe(0);
   for (const job of [claimedJob, waitingJob]) {

@@ -2,7 +2,7 @@ import type { DeviceReport } from "@kerbhound/domain/gateway";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
-import { READINGS, type Reading } from "./readings.ts";
+import { READINGS } from "./readings.ts";
 
 export interface DatedReport {
   atMs: number;
@@ -15,43 +15,54 @@ export interface SkippedDevice {
   fittedAt: string | null;
 }
 
-const INPUTS = [
-  { name: "device_id", type: "text" },
-  { name: "last_ms", type: "int8" },
-  // This and each reading's time are counted back from last_ms, so they are mostly 0.
-  { name: "first_seen_at", type: "int8" },
-  ...READINGS.flatMap(({ time, columns }) => [{ name: time, type: "int8" }, ...columns]),
-];
-
-function reportedAt(time: string): string {
-  return `to_timestamp((r.last_ms - r.${time})::float8 / 1000)`;
+interface InputColumn {
+  name: string;
+  type: string;
+  cells: unknown[];
 }
 
-function keepNewer({ time, columns }: Reading): string[] {
-  const isNewer = `${reportedAt(time)} >= coalesce(t.${time}, '-infinity')`;
-  return [
-    ...columns.map(
-      ({ name }) => `${name} = CASE WHEN ${isNewer} THEN r.${name} ELSE t.${name} END`,
-    ),
-    `${time} = greatest(t.${time}, ${reportedAt(time)})`,
+/** Numbers and booleans read the same in JSON, which is written far faster than pg quotes them. */
+function asParameter({ type, cells }: InputColumn): unknown {
+  return type === "text" ? cells : `{${JSON.stringify(cells).slice(1, -1)}}`;
+}
+
+function asTime(msColumn: string): string {
+  return `to_timestamp(r.${msColumn}::float8 / 1000)`;
+}
+
+/** A row a device, with the newest of each reading. A column with nothing to say is left out. */
+function tabulate(runs: DatedReport[][]): { inputs: InputColumn[]; assignments: string[] } {
+  const lastMs = runs.map((run) => run.at(-1)!.atMs);
+  const inputs: InputColumn[] = [
+    { name: "device_id", type: "text", cells: runs.map((run) => run[0]!.report.deviceId) },
+    { name: "first_ms", type: "int8", cells: runs.map((run) => run[0]!.atMs) },
+    { name: "last_ms", type: "int8", cells: lastMs },
   ];
-}
+  const assignments = [
+    `first_seen_at = least(t.first_seen_at, ${asTime("first_ms")})`,
+    `last_seen_at = greatest(t.last_seen_at, ${asTime("last_ms")})`,
+  ];
 
-const STORE = `
-  WITH r AS MATERIALIZED (
-    SELECT r.*, v.id, v.device_fitted_at,
-      v.id IS NULL OR (v.device_fitted_at > ${reportedAt("first_seen_at")}) IS TRUE AS skipped
-    FROM unnest(${INPUTS.map(({ type }, at) => `$${at + 3}::${type}[]`).join(", ")})
-      AS r(${INPUTS.map(({ name }) => name).join(", ")})
-    LEFT JOIN vehicles v ON v.fleet_id = $1 AND v.device_id = r.device_id
-  ), stored AS (
-    UPDATE vehicle_telemetry t SET stamp = $2,
-      first_seen_at = least(t.first_seen_at, ${reportedAt("first_seen_at")}),
-      last_seen_at = greatest(t.last_seen_at, to_timestamp(r.last_ms::float8 / 1000)),
-      ${READINGS.flatMap(keepNewer).join(", ")}
-    FROM r WHERE t.fleet_id = $1 AND t.vehicle_id = r.id AND NOT r.skipped
-  )
-  SELECT device_id AS "deviceId", device_fitted_at AS "fittedAt" FROM r WHERE skipped`;
+  for (const { time, columns } of READINGS) {
+    const [lead] = columns;
+    const newest = runs.map((run) => run.findLast(({ report }) => report[lead.field] != null));
+    if (!newest.some(Boolean)) continue;
+    const hasOwnTimes = newest.some((one, row) => one && one.atMs !== lastMs[row]);
+    if (hasOwnTimes)
+      inputs.push({ name: time, type: "int8", cells: newest.map((one) => one?.atMs) });
+
+    const readAt = asTime(hasOwnTimes ? time : "last_ms");
+    const isNews = `r.${lead.name} IS NOT NULL AND (${readAt} < t.${time}) IS NOT TRUE`;
+    const assign = (name: string, value: string): number =>
+      assignments.push(`${name} = CASE WHEN ${isNews} THEN ${value} ELSE t.${name} END`);
+    assign(time, readAt);
+    for (const { field, name, type } of columns) {
+      inputs.push({ name, type, cells: newest.map((one) => one?.report[field]) });
+      assign(name, `r.${name}`);
+    }
+  }
+  return { inputs, assignments };
+}
 
 @Injectable()
 export class ReportsRepository {
@@ -62,24 +73,24 @@ export class ReportsRepository {
    * oldest first. A run is skipped whole if its device is unknown, or was fitted after it began.
    */
   store(fleetId: string, stamp: number, runs: DatedReport[][]): Promise<SkippedDevice[]> {
-    const lastMs = runs.map((run) => run.at(-1)!.atMs);
-    const age = (dated: DatedReport | undefined, row: number): number | undefined =>
-      dated && lastMs[row]! - dated.atMs;
-    const readings = READINGS.flatMap(({ columns }) => {
-      const { field } = columns[0];
-      const newest = runs.map((run) => run.findLast(({ report }) => report[field] != null));
-      return [
-        newest.map(age),
-        ...columns.map(({ field }) => newest.map((one) => one?.report[field])),
-      ];
-    });
-    return this.postgres.rows<SkippedDevice>(STORE, [
-      fleetId,
-      stamp,
-      runs.map((run) => run[0]!.report.deviceId),
-      lastMs,
-      runs.map((run, row) => age(run[0], row)),
-      ...readings,
-    ]);
+    const { inputs, assignments } = tabulate(runs);
+    // Subqueries hide the values from the planner, which then goes by the index whatever it
+    // believes of the batch's size or the fleet's.
+    const arrays = inputs.map(({ type }, at) => `(SELECT $${at + 3}::${type}[])`);
+    return this.postgres.rows<SkippedDevice>(
+      `WITH stored AS (
+         UPDATE vehicle_telemetry t SET stamp = $2, ${assignments.join()}
+         FROM unnest(${arrays.join()}) AS r(${inputs.map(({ name }) => name).join()})
+         WHERE t.fleet_id = (SELECT $1::uuid) AND t.device_id = r.device_id
+           AND (${asTime("first_ms")} < t.device_fitted_at) IS NOT TRUE
+         RETURNING r.device_id
+       )
+       SELECT skipped.id AS "deviceId", (
+         SELECT device_fitted_at FROM vehicle_telemetry WHERE fleet_id = $1 AND device_id = skipped.id
+       ) AS "fittedAt"
+       FROM (SELECT unnest($3::text[]) EXCEPT SELECT device_id FROM stored) AS skipped(id)
+       WHERE (SELECT count(*) FROM stored) < cardinality($3::text[])`,
+      [fleetId, stamp, ...inputs.map(asParameter)],
+    );
   }
 }

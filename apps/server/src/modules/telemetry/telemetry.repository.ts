@@ -46,20 +46,17 @@ export class TelemetryRepository {
   }
 
   /** Clears what described the old unit, and lets the new one's first report outrank the rest. */
-  async forgetDevice(
-    fleetId: string,
-    stamp: number,
-    vehicleId: string,
-    fittedAt: Date,
-  ): Promise<void> {
+  async followNewDevice(fleetId: string, stamp: number, vehicleId: string): Promise<void> {
     const noLater = READINGS.map(
-      ({ time }) => `${time} = CASE WHEN ${time} > $4 THEN $4 ELSE ${time} END`,
+      ({ time }) =>
+        `${time} = CASE WHEN ${time} > v.device_fitted_at THEN v.device_fitted_at ELSE ${time} END`,
     );
     await this.postgres.rows(
-      `UPDATE vehicle_telemetry
-       SET stamp = $2, firmware = NULL, signal_dbm = NULL, ${noLater.join(", ")}
-       WHERE fleet_id = $1 AND vehicle_id = $3`,
-      [fleetId, stamp, vehicleId, fittedAt],
+      `UPDATE vehicle_telemetry t
+       SET stamp = $2, device_id = v.device_id, device_fitted_at = v.device_fitted_at,
+         firmware = NULL, signal_dbm = NULL, ${noLater.join()}
+       FROM vehicles v WHERE t.fleet_id = $1 AND t.vehicle_id = $3 AND v.fleet_id = $1 AND v.id = $3`,
+      [fleetId, stamp, vehicleId],
     );
   }
 }

@@ -20,6 +20,11 @@ interface Bindings {
   byDevice: ReadonlyMap<string, Registration>;
 }
 
+/** Codes that differ only in case are one code to whoever reads or types them. */
+export function foldCode(code: string): string {
+  return code.normalize("NFKC").toLowerCase();
+}
+
 /**
  * Sorts registrations against those stored, keeping codes and devices one to one. A gateway may
  * repeat a pair, as it may repeat anything; in a supplier's list a repeat is a mistake.
@@ -38,7 +43,7 @@ export function planRegistrations(
     code,
     deviceId,
   }: Registration): Omit<RegistrationProblem, "index"> | undefined {
-    const sameCode = indexOfCode.get(code);
+    const sameCode = indexOfCode.get(foldCode(code));
     const sameDevice = indexOfDevice.get(deviceId);
     if (sameCode !== undefined) {
       if (sameCode === sameDevice && repeats === "allowed") return undefined;
@@ -48,7 +53,7 @@ export function planRegistrations(
       const reason = `Device ${deviceId} is listed twice`;
       return { field: "deviceId", reason, otherIndex: sameDevice };
     }
-    const boundDevice = stored.byCode.get(code)?.deviceId ?? deviceId;
+    const boundDevice = stored.byCode.get(foldCode(code))?.deviceId ?? deviceId;
     if (boundDevice !== deviceId) {
       return { field: "code", reason: `${code} already has device ${boundDevice}` };
     }
@@ -64,13 +69,13 @@ export function planRegistrations(
     if (clash) {
       plan.clashes.push({ index, ...clash });
     } else {
-      indexOfCode.set(item.code, index);
+      indexOfCode.set(foldCode(item.code), index);
       indexOfDevice.set(item.deviceId, index);
-      latestByCode.set(item.code, item);
+      latestByCode.set(foldCode(item.code), item);
     }
   }
   for (const item of latestByCode.values()) {
-    const known = stored.byCode.get(item.code);
+    const known = stored.byCode.get(foldCode(item.code));
     if (!known) plan.added.push(item);
     else if (known.model !== item.model) plan.updated.push(item);
     else plan.unchanged++;

@@ -1,5 +1,5 @@
 import { REGISTRATION_RULES, type Registration } from "@kerbhound/domain/gateway";
-import { GatewayBatch, MAX_BATCH_ITEMS } from "@kerbhound/domain/gateway-batch";
+import { GatewayBatch } from "@kerbhound/domain/gateway-batch";
 import type { Vehicle } from "@kerbhound/domain/vehicle";
 import { Injectable } from "@nestjs/common";
 
@@ -9,6 +9,7 @@ import { ActivityRepository } from "../activity/activity.repository.ts";
 import { CommandsRepository } from "../commands/commands.repository.ts";
 import { TelemetryRepository } from "../telemetry/telemetry.repository.ts";
 import {
+  foldCode,
   planRegistrations,
   type RegistrationPlan,
   type RegistrationProblem,
@@ -71,7 +72,7 @@ export class VehicleRegistryService {
   /** Binds a vehicle to the IoT unit that replaced its old one. */
   setDevice(fleetId: string, code: string, deviceId: string): Promise<Vehicle> {
     return this.writer.write(fleetId, "interactive", async (stamp) => {
-      const vehicle = (await this.registry.byCode(fleetId, [code])).get(code);
+      const vehicle = (await this.registry.byCode(fleetId, [code])).get(foldCode(code));
       if (!vehicle) throw notFound(`Vehicle ${code}`);
       const { id } = vehicle;
       const owner = (await this.registry.byDevice(fleetId, [deviceId])).get(deviceId);
@@ -79,9 +80,8 @@ export class VehicleRegistryService {
         throw conflict("device_taken", `Device ${deviceId} already belongs to ${owner.code}`);
       }
       if (!owner) {
-        const fittedAt = new Date();
-        await this.registry.setDevice(fleetId, stamp, { id, deviceId }, fittedAt);
-        await this.telemetry.forgetDevice(fleetId, stamp, id, fittedAt);
+        await this.registry.setDevice(fleetId, stamp, { id, deviceId }, new Date());
+        await this.telemetry.followNewDevice(fleetId, stamp, id);
         await this.commands.failForReplacedDevice(fleetId, id);
         await this.activity.append({ fleetId, operatorId: null }, [
           { vehicleId: id, kind: "device", before: vehicle.deviceId, after: deviceId },
@@ -110,10 +110,6 @@ export class VehicleRegistryService {
     onProgress?: ImportOptions["onProgress"],
   ): Promise<void> {
     await this.registry.setModels(fleetId, stamp, updated);
-    for (let done = 0; done < added.length; done += MAX_BATCH_ITEMS) {
-      const slice = added.slice(done, done + MAX_BATCH_ITEMS);
-      await this.registry.add(fleetId, stamp, slice);
-      onProgress?.(done + slice.length, added.length);
-    }
+    await this.registry.add(fleetId, stamp, added, onProgress);
   }
 }
