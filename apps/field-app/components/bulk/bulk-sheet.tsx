@@ -16,8 +16,11 @@ import { useMe } from "../../lib/session/use-me";
 import { EMPTY_TAG_DRAFT, readTagDraft } from "../../lib/vehicles/tag-draft";
 import { ACTION_LOOKS } from "../../lib/vehicles/vehicle-labels";
 import { SendButton } from "../jobs/send-button";
+import { ReserveSelection } from "../spots/reserve-selection";
 import { TagChanger } from "../tags/tag-changer";
+import { TaskFromSelection } from "../tasks/task-from-selection";
 import { Button } from "../ui/button";
+import { Row } from "../ui/layout";
 import { FailureNotice } from "../ui/notice";
 import { OfflineBanner } from "../ui/offline-banner";
 import { Segments } from "../ui/segments";
@@ -76,7 +79,14 @@ export function BulkSheet({ onClose }: { onClose: () => void }): ReactNode {
       onClose={onClose}
       notice={
         <>
-          {work && <ForecastCard work={work} vehicles={vehicles} />}
+          {work ? (
+            <ForecastCard work={work} vehicles={vehicles} />
+          ) : (
+            <Row>
+              <TaskFromSelection />
+              <ReserveSelection />
+            </Row>
+          )}
           <FailureNotice
             error={sending.error}
             onRetry={() => sending.variables && sending.mutate(sending.variables)}

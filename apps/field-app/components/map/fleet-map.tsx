@@ -8,19 +8,20 @@ import { useOffline } from "../../lib/backend/connection-store";
 import { useMyPosition } from "../../lib/location/my-position";
 import { cameraFraming, toWorld, type Camera, type Cover, type Size } from "../../lib/map/camera";
 import { clusterAt, createClusterer } from "../../lib/map/clusters";
-import { closePeek, useMapStore } from "../../lib/map/map-store";
+import { closePeek, useMapStore, type Spotlight } from "../../lib/map/map-store";
 import { toggleSelected, useSelectedIds } from "../../lib/selection/selection-store";
-import type { MapCircle, MapSurfaceHandle } from "../../lib/services/map-surface";
+import type { MapSurfaceHandle } from "../../lib/services/map-surface";
 import { useServices } from "../../lib/services/services";
+import { usePalette } from "../../lib/theme/themed-styles";
+import { useSpotLayer } from "../spots/use-spot-layer";
 import { userMarker } from "./user-marker";
 import { clusterMarker, pinMarker } from "./vehicle-markers";
-
-const NO_CIRCLES: MapCircle[] = [];
 
 interface Props {
   vehicles: readonly LiveVehicle[];
   /** Drawn on its own, whatever the filters say. */
   focused: LiveVehicle | undefined;
+  zone: Spotlight["zone"];
   batteryLowPct: number;
   camera: Camera;
   size: Size;
@@ -39,6 +40,7 @@ function pressGround(): void {
 export const FleetMap = memo(function FleetMap({
   vehicles,
   focused,
+  zone,
   batteryLowPct,
   camera,
   size,
@@ -55,6 +57,13 @@ export const FleetMap = memo(function FleetMap({
     () => cluster({ vehicles, camera, size, batteryLowPct, focused: pinned }),
     [cluster, vehicles, camera, size, batteryLowPct, pinned],
   );
+
+  const vehicleMarkers = clusters.map((one) => clusterMarker(one, context));
+  // A press on the focused pin must not fall through to the ground, which would close its card.
+  if (pinned)
+    vehicleMarkers.push({ ...pinMarker(pinned, context, true), onPress: Keyboard.dismiss });
+  const spots = useSpotLayer(camera, size, vehicleMarkers);
+  const { warning } = usePalette().ink;
 
   const inView = useIsFocused();
   const flight = useMapStore((state) => (inView ? state.flight : null));
@@ -78,12 +87,15 @@ export const FleetMap = memo(function FleetMap({
       initialCamera={initialCamera}
       interactive
       markers={[
+        ...spots.markers,
         ...(myPosition ? [userMarker(myPosition)] : []),
-        ...clusters.map((one) => clusterMarker(one, context)),
-        // A press on the focused pin must not fall through to the ground, which would close its card.
-        ...(pinned ? [{ ...pinMarker(pinned, context, true), onPress: Keyboard.dismiss }] : []),
+        ...vehicleMarkers,
       ]}
-      circles={NO_CIRCLES}
+      circles={
+        zone
+          ? [...spots.circles, { id: "zone", ...zone, stroke: warning, fill: `${warning}1A` }]
+          : spots.circles
+      }
       onCameraSettled={settleCamera}
       onPress={pressGround}
       onLongPress={toggleAt}

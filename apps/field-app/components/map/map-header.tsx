@@ -21,7 +21,13 @@ import { SettingsButton } from "../ui/screen";
 import { FeedStatus } from "./feed-status";
 
 /** Search, chips and the feed's state, floating over the top of the map. */
-export function MapHeader({ filtered }: { filtered: FilteredFleet }): ReactNode {
+export function MapHeader({
+  filtered,
+  chipsApply,
+}: {
+  filtered: FilteredFleet;
+  chipsApply: boolean;
+}): ReactNode {
   const query = useFleetQuery();
   const fleet = query.data;
   const [text, setText] = useState("");
@@ -67,7 +73,7 @@ export function MapHeader({ filtered }: { filtered: FilteredFleet }): ReactNode 
         </Column>
         <SettingsButton floating />
       </Row>
-      {fleet && (
+      {fleet && chipsApply && (
         <FilterChips
           lowBatteryCount={filtered.lowBatteryCount}
           flaggedCount={filtered.flaggedCount}

@@ -1,32 +1,27 @@
 import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
-import { searchHitTest } from "@kerbhound/domain/vehicle-filters";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useFilters } from "../../lib/filters/filter-store";
 import { useFilteredFleet } from "../../lib/filters/use-filtered-fleet";
-import { findVehicle } from "../../lib/fleet/find-vehicle";
+import { findVehicle, findVehicles } from "../../lib/fleet/find-vehicle";
 import { useFleetQuery } from "../../lib/fleet/use-live-fleet";
 import { areaInView, isInArea, screenToWorld } from "../../lib/map/camera";
 import { insideLoop } from "../../lib/map/lasso";
-import { closePeek, toggleLasso, useMapStore } from "../../lib/map/map-store";
+import { closePeek, closeSpotlight, toggleLasso, useMapStore } from "../../lib/map/map-store";
 import { useFirstCamera } from "../../lib/map/use-first-camera";
 import { showReceipt } from "../../lib/receipts/receipt-store";
 import { select } from "../../lib/selection/selection-store";
 import { themedStyles } from "../../lib/theme/themed-styles";
 import { SelectionBar } from "../selection/selection-bar";
-import { BlankSlate } from "../ui/blank-slate";
 import { NotLoaded } from "../ui/loaded";
-import { NoVehicles } from "../vehicles/no-vehicles";
 import { FleetMap } from "./fleet-map";
-import { FloatingCard } from "./floating-card";
 import { HeaderFade } from "./header-fade";
 import { LassoCard } from "./lasso-card";
 import { LassoLayer } from "./lasso-layer";
+import { MapCard } from "./map-card";
 import { MapHeader } from "./map-header";
 import { MapTools } from "./map-tools";
-import { PeekCard } from "./peek-card";
 import { PileSheet } from "./pile-sheet";
 
 function measure({
@@ -50,50 +45,18 @@ function finishLasso(vehicles: LiveVehicle[]): void {
 export function MapScreen(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const cover = useMemo(() => ({ top: top + 150, bottom: 110 }), [top]);
   const query = useFleetQuery();
   const fleet = query.data;
-  const filters = useFilters();
   const filtered = useFilteredFleet(fleet);
-  const { matches } = filtered;
-  const { camera, size, focusedId, pileIds, lassoOn } = useMapStore();
+  const { camera, size, focusedId, pileIds, lassoOn, spotlight } = useMapStore();
+  const cover = useMemo(
+    () => ({ top: top + 150, bottom: spotlight ? 220 : 110 }),
+    [top, spotlight],
+  );
+  const matches = spotlight ? findVehicles(fleet, spotlight.vehicleIds) : filtered.matches;
   const focused = findVehicle(fleet, focusedId);
   useFirstCamera(fleet, size, cover);
   const view = fleet && camera && size && { camera, size, area: areaInView(camera, size) };
-
-  function card(): ReactNode {
-    if (!fleet) return <NotLoaded query={query} rows={2} />;
-    if (focused)
-      return (
-        <PeekCard
-          key={focused.id}
-          vehicle={focused}
-          hidden={!searchHitTest(fleet, filters)(focused)}
-        />
-      );
-    if (lassoOn && view)
-      return (
-        <LassoCard
-          inView={matches.filter((vehicle) => isInArea(vehicle, view.area))}
-          onPick={finishLasso}
-        />
-      );
-    if (matches.some(({ lat }) => lat !== null)) return null;
-    return (
-      <FloatingCard name="Why the map is empty">
-        {matches.length === 0 ? (
-          <NoVehicles fleet={fleet} compact />
-        ) : (
-          <BlankSlate
-            compact
-            icon="location-outline"
-            title="No GPS fix yet"
-            message="These vehicles get a pin once they report. Until then, find them under Vehicles."
-          />
-        )}
-      </FloatingCard>
-    );
-  }
 
   return (
     <View role="main" style={styles.ground} onLayout={measure}>
@@ -101,6 +64,7 @@ export function MapScreen(): ReactNode {
         <FleetMap
           vehicles={matches}
           focused={focused}
+          zone={spotlight?.zone}
           batteryLowPct={fleet.batteryLowPct}
           camera={view.camera}
           size={view.size}
@@ -123,12 +87,22 @@ export function MapScreen(): ReactNode {
       <View style={styles.foot}>
         <View style={styles.floaters}>
           {view && <MapTools vehicles={matches} lassoOn={lassoOn} />}
-          {card()}
+          {!fleet && <NotLoaded query={query} rows={2} />}
+          {view && lassoOn ? (
+            <LassoCard
+              inView={matches.filter((vehicle) => isInArea(vehicle, view.area))}
+              onPick={finishLasso}
+            />
+          ) : (
+            fleet && <MapCard fleet={fleet} shown={matches} focused={focused} />
+          )}
         </View>
-        <SelectionBar onBack={focused || lassoOn ? closePeek : undefined} />
+        <SelectionBar
+          onBack={focused || lassoOn ? closePeek : spotlight ? closeSpotlight : undefined}
+        />
       </View>
       <View style={[StyleSheet.absoluteFill, styles.head, { paddingTop: top + 12 }]}>
-        <MapHeader filtered={filtered} />
+        <MapHeader filtered={{ ...filtered, matches }} chipsApply={!spotlight} />
       </View>
       {fleet && pileIds && <PileSheet fleet={fleet} ids={pileIds} />}
     </View>

@@ -12,6 +12,7 @@ import { closePeek } from "../../lib/map/map-store";
 import { toggleSelected, useIsSelected } from "../../lib/selection/selection-store";
 import { openVehicle } from "../../lib/vehicles/open-vehicle";
 import { MODE_LOOKS } from "../../lib/vehicles/vehicle-labels";
+import { OnTheWay } from "../tasks/on-the-way";
 import { Button } from "../ui/button";
 import { Column, Row } from "../ui/layout";
 import { Notice } from "../ui/notice";
@@ -77,6 +78,7 @@ export const PeekCard = memo(function PeekCard({
           />
         )}
       </Row>
+      <OnTheWay vehicleId={vehicle.id} />
       {hidden && (
         <Notice
           tone="warning"

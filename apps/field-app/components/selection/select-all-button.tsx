@@ -9,8 +9,8 @@ import { Button, type ButtonProps } from "../ui/button";
 
 export function SelectAllButton({
   vehicles,
-  kind = "secondary",
-}: Pick<ButtonProps, "kind"> & { vehicles: readonly LiveVehicle[] }): ReactNode {
+  ...button
+}: Pick<ButtonProps, "kind" | "grow"> & { vehicles: readonly LiveVehicle[] }): ReactNode {
   const allSelected = useStoreInView(useSelectionStore, ({ ids }) =>
     vehicles.every(({ id }) => ids.has(id)),
   );
@@ -22,7 +22,7 @@ export function SelectAllButton({
   return (
     <Button
       label={allSelected ? "Select none" : label}
-      kind={kind}
+      {...button}
       onPress={() => toggleSelected(vehicles)}
     />
   );

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 
 import { useMe } from "../../lib/session/use-me";
 import { usePreferencesStore, useUnits } from "../../lib/settings/preferences-store";
+import { NotificationSettings } from "../insights/notification-settings";
 import { Badge } from "../ui/badge";
 import { BrandMark } from "../ui/brand-mark";
 import { RowCard, Section } from "../ui/card";
@@ -64,6 +65,7 @@ export function SettingsScreen(): ReactNode {
             onChange={(units) => usePreferencesStore.setState({ units })}
           />
         </Section>
+        <NotificationSettings />
         <Row style={styles.version}>
           <BrandMark size={22} />
           <Text kind="label" ink="secondary">{`Kerbhound ${Constants.expoConfig?.version}`}</Text>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import { useOffline } from "../../lib/backend/connection-store";
 import { useSignOut } from "../../lib/session/use-sign-in";
+import { UnsentWorkNotice } from "../tasks/unsent-work-notice";
 import { Button } from "../ui/button";
 import { QuestionDialog } from "../ui/question-dialog";
 
@@ -25,7 +26,9 @@ export function SignOutButton(): ReactNode {
             onPress: signOut.mutate,
           }}
           onCancel={() => setAsking(false)}
-        />
+        >
+          <UnsentWorkNotice />
+        </QuestionDialog>
       )}
     </>
   );

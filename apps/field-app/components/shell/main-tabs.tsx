@@ -2,6 +2,8 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ComponentProps, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useNewInsightCount } from "../../lib/insights/use-new-insight-count";
+import { useOpenTaskCount } from "../../lib/tasks/use-open-task-count";
 import { FONT } from "../../lib/theme/metrics";
 import { themedStyles, usePalette } from "../../lib/theme/themed-styles";
 import { Icon } from "../ui/icon";
@@ -46,6 +48,9 @@ export function MainTabs(): ReactNode {
     >
       <Tabs.Screen name="index" options={tab("Map", "map")} />
       <Tabs.Screen name="vehicles" options={tab("Vehicles", "list")} />
+      <Tabs.Screen name="tasks" options={tab("Tasks", "clipboard", useOpenTaskCount())} />
+      <Tabs.Screen name="spots" options={tab("Spots", "golf")} />
+      <Tabs.Screen name="insights" options={tab("Insights", "bulb", useNewInsightCount())} />
     </Tabs>
   );
 }

@@ -11,7 +11,7 @@ import { Row } from "../ui/layout";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 
-/** At the top, where it hides none of the buttons that the next step needs. Presses pass through it. */
+/** Under the header, where it hides none of the buttons that the next step needs. Presses pass through it. */
 export function ReceiptBar(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -29,7 +29,7 @@ export function ReceiptBar(): ReactNode {
 
   const { message, failed, action } = receipt;
   return (
-    <View style={[styles.place, { top: top + 10 }]}>
+    <View style={[styles.place, { top: top + 68 }]}>
       <Row role="status" style={joinStyles(styles, "bar", { failed })}>
         <Row grow gap={10} style={styles.words}>
           <Icon name={failed ? "alert-circle" : "checkmark-circle"} ink="onFill" />

@@ -5,6 +5,7 @@ import { createQueryClient } from "../../lib/backend/query-client";
 import { useSessionStore } from "../../lib/session/session-store";
 import { useLaunch } from "../../lib/session/use-launch";
 import { MeContext } from "../../lib/session/use-me";
+import { PushListener } from "../insights/push-listener";
 import { SignInScreen } from "../sign-in/sign-in-screen";
 import { SignedInStack } from "./signed-in-stack";
 import { ThemedWindow } from "./themed-window";
@@ -21,6 +22,7 @@ export function SessionGate(): ReactNode {
   const session = useSessionStore((state) => state.session);
   return (
     <ThemedWindow>
+      <PushListener />
       {launched && (
         // Keyed, so that one user never sees what was fetched for another.
         <FreshQueries key={session?.me.operator.id}>

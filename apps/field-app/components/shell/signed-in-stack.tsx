@@ -6,8 +6,10 @@ import { useRefetchTriggers } from "../../lib/backend/use-refetch-triggers";
 import { useFleetPolling } from "../../lib/fleet/use-fleet-polling";
 import { usePositionWatch } from "../../lib/location/my-position";
 import { useMeRefresh } from "../../lib/session/use-me-refresh";
+import { PushSession } from "../insights/push-session";
 import { JobReceipts } from "../jobs/job-receipts";
 import { SelectionSheets } from "../selection/selection-sheets";
+import { TaskQueueSender } from "../tasks/task-queue-sender";
 import { ReceiptBar } from "./receipt-bar";
 
 /** What goes on behind every screen. A component of its own, so that a poll renders nothing else. */
@@ -24,6 +26,8 @@ export function SignedInStack(): ReactNode {
     <>
       <SessionUpkeep />
       <JobReceipts />
+      <TaskQueueSender />
+      <PushSession />
       <Portal.Host>
         <Stack screenOptions={{ headerShown: false }} />
         <SelectionSheets />

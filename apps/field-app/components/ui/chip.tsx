@@ -5,6 +5,7 @@ import { Chip as PaperChip } from "react-native-paper";
 import { formatCount } from "../../lib/format/quantities";
 import { GUTTER, RADIUS, TYPE } from "../../lib/theme/metrics";
 import { joinStyles, themedStyles } from "../../lib/theme/themed-styles";
+import { Button } from "./button";
 import { Icon } from "./icon";
 import { Row } from "./layout";
 import { LARGEST_TEXT_SCALE } from "./text";
@@ -63,9 +64,10 @@ export function ChipRow({
         {children}
       </ScrollView>
       {onClear && (
-        <View style={styles.clear}>
-          <Chip label="Clear all" onPress={onClear} />
-        </View>
+        <Row gap={0} style={styles.clear}>
+          <View style={styles.divider} />
+          <Button label="Clear all" kind="link" onPress={onClear} />
+        </Row>
       )}
     </Row>
   );
@@ -101,6 +103,7 @@ const useStyles = themedStyles((palette) => ({
   labelOn: { color: palette.onFill },
   beforeArrow: { marginRight: 30 },
   strip: { flex: 1 },
-  clear: { marginLeft: 8, marginRight: GUTTER },
+  clear: { marginRight: 8 },
+  divider: { width: 1, height: 36, marginRight: 2, backgroundColor: palette.line },
   chips: { gap: 8, paddingHorizontal: GUTTER },
 }));

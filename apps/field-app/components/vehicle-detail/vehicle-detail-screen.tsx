@@ -8,6 +8,10 @@ import { useAge } from "../../lib/format/use-formats";
 import { useLocationGranted } from "../../lib/location/my-position";
 import { openDirections } from "../../lib/location/open-directions";
 import { useVehicleDetail } from "../../lib/vehicles/use-vehicle-detail";
+import { VehicleInsights } from "../insights/vehicle-insights";
+import { ReserveVehicle } from "../spots/reserve-vehicle";
+import { VehicleSpot } from "../spots/vehicle-spot";
+import { VehicleTasks } from "../tasks/vehicle-tasks";
 import { Button } from "../ui/button";
 import { Loaded } from "../ui/loaded";
 import { DetailScreen, ScrollBody } from "../ui/screen";
@@ -26,7 +30,7 @@ export function VehicleDetailScreen(): ReactNode {
   const live = useLiveVehicle(id);
   const vehicle = detail ?? live;
   const fixAge = useAge(detail?.fixAt);
-  const granted = useLocationGranted();
+  const destination = useLocationGranted() && vehicle && isPlaced(vehicle) && vehicle;
 
   return (
     <DetailScreen
@@ -34,17 +38,20 @@ export function VehicleDetailScreen(): ReactNode {
       title={vehicle?.code ?? "Vehicle"}
       subtitle={dotted(vehicle?.model, detail && (fixAge ? `GPS fix ${fixAge}` : "No GPS fix"))}
       footer={
-        granted &&
-        vehicle &&
-        isPlaced(vehicle) && (
-          <Button
-            label="Navigate"
-            icon="navigate"
-            kind="primary"
-            large
-            grow
-            onPress={() => openDirections(vehicle)}
-          />
+        vehicle && (
+          <>
+            <ReserveVehicle vehicle={vehicle} grow={!destination} />
+            {destination && (
+              <Button
+                label="Navigate"
+                icon="navigate"
+                kind="primary"
+                large
+                grow
+                onPress={() => openDirections(destination)}
+              />
+            )}
+          </>
         )
       }
     >
@@ -60,7 +67,10 @@ export function VehicleDetailScreen(): ReactNode {
         <Loaded query={query}>
           {(loaded) => (
             <>
+              <VehicleSpot vehicle={loaded} />
               <HardwarePanel vehicle={loaded} />
+              <VehicleInsights vehicle={loaded} />
+              <VehicleTasks vehicle={loaded} />
               <TripList vehicle={loaded} />
               <ActivityLog activity={loaded.activity} />
             </>

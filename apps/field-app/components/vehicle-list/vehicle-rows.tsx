@@ -89,7 +89,9 @@ export function VehicleRows({ fleet, matches, question, ranked, header, empty }:
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         onEndReachedThreshold={3}
-        onEndReached={() => setReach({ asked, rows: data.length + ROWS_AT_A_TIME })}
+        onEndReached={() =>
+          data.length < rows.length && setReach({ asked, rows: data.length + ROWS_AT_A_TIME })
+        }
         refreshing={false}
         onRefresh={refresh}
       />

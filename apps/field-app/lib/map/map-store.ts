@@ -1,4 +1,4 @@
-import { isPlaced, type MaybePlaced } from "@kerbhound/domain/geo";
+import { isPlaced, type MaybePlaced, type Position } from "@kerbhound/domain/geo";
 import { z } from "zod";
 
 import { createSessionBoundStore } from "../session/session-store";
@@ -14,10 +14,20 @@ import {
 } from "./camera";
 import { zoomSeparates, type Cluster } from "./clusters";
 
-export interface Flight {
+interface Flight {
   area: Area;
   maxZoom: number;
   minZoom?: number;
+}
+
+/** A few vehicles, such as a finding's or a task's, shown in place of the filtered fleet. */
+export interface Spotlight {
+  title: string;
+  note: string;
+  vehicleIds: readonly string[];
+  /** The ground that it is about. */
+  zone?: Position & { radiusM: number };
+  action?: { label: string; onPress: () => void };
 }
 
 interface MapState {
@@ -31,6 +41,7 @@ interface MapState {
   /** Vehicles on one point, listed in a sheet. */
   pileIds: readonly string[] | null;
   lassoOn: boolean;
+  spotlight: Spotlight | null;
 }
 
 export const savedMapSchema = z.object({
@@ -45,6 +56,7 @@ export const useMapStore = createSessionBoundStore<MapState>({
   focusedId: null,
   pileIds: null,
   lassoOn: false,
+  spotlight: null,
 });
 
 /** Frames the points at street level, or as close as the user already is. */
@@ -60,6 +72,10 @@ export function focusVehicle(focusedId: string | null): void {
 
 export function closePeek(): void {
   focusVehicle(null);
+}
+
+export function closeSpotlight(): void {
+  useMapStore.setState({ spotlight: null });
 }
 
 export function flyToVehicle(vehicle: MaybePlaced & { id: string }): void {

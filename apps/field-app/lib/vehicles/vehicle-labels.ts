@@ -29,7 +29,7 @@ export const ACTION_LOOKS: Record<HardwareAction, { label: string; verb: string;
     headlight_on: { label: "Light on", verb: "Light on for", icon: "flashlight" },
     headlight_off: { label: "Light off", verb: "Light off for", icon: "flashlight-outline" },
     reboot: { label: "Reboot IoT", verb: "Reboot", icon: "refresh-outline" },
-    open_battery: { label: "Open battery", verb: "Open battery of", icon: "battery-half-outline" },
+    open_battery: { label: "Battery lid", verb: "Open battery of", icon: "battery-half-outline" },
   };
 
 export const FLAG_LOOKS: Record<InsightKind, Look> = {

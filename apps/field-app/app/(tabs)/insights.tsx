@@ -1,0 +1,1 @@
+export { InsightFeedScreen as default } from "../../components/insights/insight-feed-screen";

@@ -1,0 +1,1 @@
+export { SpotListScreen as default } from "../../components/spots/spot-list-screen";

@@ -1,0 +1,48 @@
+import { isPlaced } from "@kerbhound/domain/geo";
+import type { LiveFleet, LiveVehicle } from "@kerbhound/domain/live-fleet";
+import { searchHitTest } from "@kerbhound/domain/vehicle-filters";
+import type { ReactNode } from "react";
+
+import { useFilters } from "../../lib/filters/filter-store";
+import { useMapStore } from "../../lib/map/map-store";
+import { BlankSlate } from "../ui/blank-slate";
+import { NoVehicles } from "../vehicles/no-vehicles";
+import { FloatingCard } from "./floating-card";
+import { PeekCard } from "./peek-card";
+import { SpotlightCard } from "./spotlight-card";
+
+interface Props {
+  fleet: LiveFleet;
+  shown: readonly LiveVehicle[];
+  focused: LiveVehicle | undefined;
+}
+
+/** The one card at the foot of the map, if there is anything to say. */
+export function MapCard({ fleet, shown, focused }: Props): ReactNode {
+  const filters = useFilters();
+  const spotlight = useMapStore((state) => state.spotlight);
+  if (focused)
+    return (
+      <PeekCard
+        key={focused.id}
+        vehicle={focused}
+        hidden={!spotlight && !searchHitTest(fleet, filters)(focused)}
+      />
+    );
+  if (spotlight) return <SpotlightCard spotlight={spotlight} vehicles={shown} />;
+  if (shown.some(isPlaced)) return null;
+  return (
+    <FloatingCard name="Why the map is empty">
+      {shown.length === 0 ? (
+        <NoVehicles fleet={fleet} compact />
+      ) : (
+        <BlankSlate
+          compact
+          icon="location-outline"
+          title="No GPS fix yet"
+          message="These vehicles get a pin once they report. Until then, find them under Vehicles."
+        />
+      )}
+    </FloatingCard>
+  );
+}

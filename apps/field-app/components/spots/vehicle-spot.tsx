@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function VehicleSpot(_props: { vehicle: object }): ReactNode {
+  return null;
+}

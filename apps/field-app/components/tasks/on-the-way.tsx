@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function OnTheWay(_props: { vehicleId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useNewInsightCount(): number {
+  return 0;
+}

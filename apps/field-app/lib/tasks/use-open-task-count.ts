@@ -1,0 +1,3 @@
+export function useOpenTaskCount(): number {
+  return 0;
+}
