@@ -6,6 +6,7 @@ import { Postgres } from "../../common/database/postgres.ts";
 import type { Complaint, EndedTrip, FleetMoment, StreetVehicle } from "./analysis.types.ts";
 
 const VEHICLES_A_PAGE = 2000;
+const TRIP_LISTS_A_PAGE = 300;
 const COMPLAINTS_STAND_DAYS = 14;
 const TRIPS_LOOKED_BACK = 10;
 
@@ -88,8 +89,10 @@ export class EvidenceRepository {
   }
 
   async listLastTrips(fleetId: string, vehicleIds: string[]): Promise<Map<string, EndedTrip[]>> {
-    const rows = await this.postgres.rows<{ id: string; trips: EndedTrip[] | null }>(
-      `SELECT wanted AS id, (
+    const lists = new Map<string, EndedTrip[]>();
+    for (let from = 0; from < vehicleIds.length; from += TRIP_LISTS_A_PAGE) {
+      const rows = await this.postgres.rows<{ id: string; trips: EndedTrip[] | null }>(
+        `SELECT wanted AS id, (
          SELECT json_agg(trip) FROM (
            SELECT ${epochMs("started_at")} AS "startedMs", ${epochMs("ended_at")} AS "endedMs",
              distance_km AS "distanceKm",
@@ -100,9 +103,11 @@ export class EvidenceRepository {
          ) trip
        ) AS trips
        FROM unnest($2::uuid[]) wanted`,
-      [fleetId, vehicleIds],
-    );
-    return new Map(rows.map(({ id, trips }) => [id, trips ?? []]));
+        [fleetId, vehicleIds.slice(from, from + TRIP_LISTS_A_PAGE)],
+      );
+      for (const { id, trips } of rows) lists.set(id, trips ?? []);
+    }
+    return lists;
   }
 
   /** Searches that named no vehicle, gathered by squares of about 100 m. */

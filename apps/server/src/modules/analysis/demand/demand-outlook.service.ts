@@ -74,11 +74,11 @@ export class DemandOutlookService {
     const busiest = new Map<string, CellStarts>();
     for await (const { hour, cells } of this.hourly.hoursBefore(fleetId, thisHour)) {
       const localHour = wallClockHour(Date.parse(hour), timezone);
-      for (const counted of cells) {
+      await eachUnhurried(cells, (counted) => {
         const [cell, starts] = counted;
         forecaster.learn(localHour, cell, starts);
         if (starts >= (busiest.get(cell)?.[1] ?? 0)) busiest.set(cell, counted);
-      }
+      });
     }
     if (forecaster.daysOfHistory < FEWEST_DAYS_OF_HISTORY) return null;
 
