@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { DemandForecaster } from "../../src/modules/analysis/demand/demand-forecaster.ts";
+import { wallClockHour } from "../../src/modules/analysis/demand/week-tally.ts";
 
 const hourOf = (wallClock) => Date.parse(`${wallClock}Z`) / HOUR_MS;
 const FRIDAY_8 = hourOf("2027-01-08T08:00");
@@ -51,4 +52,21 @@ test("days with no records at all do not lower it", () => {
 
 test("the hours being forecast are never looked at", () => {
   expect(forecastAt(FRIDAY_8, { park: (_, ago) => (ago <= 0 ? 900 : 20) }).park).toBeCloseTo(20);
+});
+
+test("a cell that took off in the last days is forecast nearer its new rate", () => {
+  const { fair } = forecastAt(FRIDAY_8, {
+    town: () => 200,
+    fair: (_, ago) => (ago <= 120 ? 20 : 2),
+  });
+  expect(fair).toBeGreaterThan(11);
+  expect(fair).toBeLessThan(20);
+});
+
+test.each([
+  ["America/Chicago", "2027-03-13T14:30Z", "2027-03-13T08:00"],
+  ["America/Chicago", "2027-03-14T13:30Z", "2027-03-14T08:00"],
+  ["Asia/Tokyo", "2027-03-13T23:00Z", "2027-03-14T08:00"],
+])("hours follow the wall clock in %s at %s", (timezone, moment, wallClock) => {
+  expect(wallClockHour(Date.parse(moment), timezone)).toBe(hourOf(wallClock));
 });

@@ -1,5 +1,4 @@
-import { tzOffset } from "@date-fns/tz";
-import { HOUR_MS, MINUTE_MS } from "@kerbhound/domain/durations";
+import { HOUR_MS } from "@kerbhound/domain/durations";
 import { Injectable } from "@nestjs/common";
 
 import { eachUnhurried, mapUnhurried } from "../../../common/unhurried.ts";
@@ -14,12 +13,9 @@ import {
 } from "./demand-cells.ts";
 import { DemandForecaster } from "./demand-forecaster.ts";
 import { HourlyStartsRepository, type CellStarts } from "./hourly-starts.repository.ts";
+import { wallClockHour } from "./week-tally.ts";
 
 const FEWEST_DAYS_OF_HISTORY = 7;
-
-function wallClockHour(ms: number, timezone: string): number {
-  return Math.floor((ms + tzOffset(timezone, new Date(ms)) * MINUTE_MS) / HOUR_MS);
-}
 
 @Injectable()
 export class DemandOutlookService {
