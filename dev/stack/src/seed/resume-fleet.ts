@@ -1,8 +1,8 @@
 import { HOUR_MS, SECOND_MS } from "@kerbhound/domain/durations";
 
-import { GatewayLink } from "../simulator/gateway-link.ts";
+import { GatewayLink, isoTime } from "../simulator/gateway-link.ts";
 import { sendHistory } from "../simulator/history.ts";
-import { tripEnded, TYPICAL_METRES_PER_SECOND } from "../simulator/rides.ts";
+import { PARKED, tripEnded, TYPICAL_METRES_PER_SECOND } from "../simulator/rides.ts";
 import type { Backend } from "./backend.ts";
 import type { DevDatabase, FinishedSeed } from "./dev-database.ts";
 import { isInChicago } from "./fleet-plan.ts";
@@ -18,12 +18,24 @@ export async function resumeFleet(
 ): Promise<{ fleetId: string; gateway: GatewayLink }> {
   const gateway = new GatewayLink(backend.callerWith(gatewayKey));
 
-  const ended = (await database.openTrips()).map(({ id, deviceId, startedAt, seenAt, ...end }) => {
-    const seconds = (seenAt.getTime() - startedAt.getTime()) / SECOND_MS;
-    const trip = { id, deviceId, startedAt: startedAt.toISOString() };
-    return tripEnded(trip, end, seenAt.getTime(), seconds * TYPICAL_METRES_PER_SECOND);
-  });
-  await gateway.send("trips", ended);
+  const open = await database.openTrips();
+  await gateway.send(
+    "reports",
+    // Just after its last report, which still has to tell when the last run stopped.
+    open.map(({ deviceId, seenAt }) => ({
+      deviceId,
+      at: isoTime(seenAt.getTime() + 1),
+      ...PARKED,
+    })),
+  );
+  await gateway.send(
+    "trips",
+    open.map(({ id, deviceId, startedAt, seenAt, ...end }) => {
+      const seconds = (seenAt.getTime() - startedAt.getTime()) / SECOND_MS;
+      const trip = { id, deviceId, startedAt: startedAt.toISOString() };
+      return tripEnded(trip, end, seenAt.getTime(), seconds * TYPICAL_METRES_PER_SECOND);
+    }),
+  );
 
   const stoppedMs = await database.lastReportMs();
   if (isInChicago(source) && Date.now() - stoppedMs > LEAST_GAP_TO_FILL_MS) {

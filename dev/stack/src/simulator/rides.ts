@@ -7,6 +7,8 @@ import { kerbIn, partWay, streetRoute } from "../fleets/streets.ts";
 import { drain, type Ride, type SimulatedDevice } from "./device.ts";
 import { isoTime, type SentTrip } from "./gateway-link.ts";
 
+export const PARKED = { locked: true, headlightOn: false };
+export const RIDDEN = { locked: false, headlightOn: true };
 export const TYPICAL_METRES_PER_SECOND = 4;
 const DRAIN_PCT_PER_M = 2 / 1000;
 

@@ -8,7 +8,7 @@ import type { SeededRandom } from "../fleets/random.ts";
 import { carryOut, deliveryDelayMs } from "./command-rules.ts";
 import { deviceOf, drain, reportOf, type SimulatedDevice } from "./device.ts";
 import type { SentReport, SentTrip } from "./gateway-link.ts";
-import { planRide, rideOn } from "./rides.ts";
+import { PARKED, planRide, RIDDEN, rideOn } from "./rides.ts";
 import { circulates, type Trait } from "./traits.ts";
 
 const RIDING_SHARE = 0.025;
@@ -63,7 +63,7 @@ export class SimulatedFleet {
     for (const device of this.riding) {
       const ended = rideOn(device, elapsedMs / SECOND_MS, nowMs);
       if (ended) this.outbox.trips.push(ended);
-      this.report(device, ended ? { locked: true, headlightOn: false } : {});
+      this.report(device, ended ? PARKED : {});
     }
     this.riding = this.riding.filter(({ ride }) => ride);
 
@@ -130,7 +130,7 @@ export class SimulatedFleet {
       if (!device.ride) continue;
       this.riding.push(device);
       this.outbox.trips.push(device.ride.trip);
-      this.report(device, { locked: false, headlightOn: true });
+      this.report(device, RIDDEN);
     }
   }
 }
