@@ -1,0 +1,9 @@
+import { router } from "expo-router";
+
+/** With `reserve`, the spot opens with its Reserve sheet up and those vehicles picked. */
+export function openSpot(id: string, { reserve }: { reserve?: readonly string[] } = {}): void {
+  router.navigate({
+    pathname: "/spots/[id]",
+    params: { id, ...(reserve && { reserve: reserve.join() }) },
+  });
+}
