@@ -20,3 +20,6 @@ export const taskSchema = z.object({
   createdAt: timeSchema,
 });
 export type Task = z.infer<typeof taskSchema>;
+
+export const taskPrioritySchema = z.enum(["low", "normal", "high"]);
+export type TaskPriority = z.infer<typeof taskPrioritySchema>;
