@@ -1,5 +1,8 @@
 import "@expo/metro-runtime";
 
+import { LocalPushChannel } from "@kerbhound/dev-stand-ins/local-push-channel";
+import { PushNotification } from "@kerbhound/dev-stand-ins/push-notification";
+import { offerScriptedPush } from "@kerbhound/dev-stand-ins/scripted-push";
 import { KerbhoundRoot } from "@kerbhound/field-app/components/shell/kerbhound-root";
 import { createNetinfoMonitor } from "@kerbhound/field-app/lib/services/netinfo-monitor";
 import type { Services } from "@kerbhound/field-app/lib/services/services";
@@ -18,21 +21,26 @@ import { ScriptedScanner } from "./scripted-scanner";
 /** The dev stack passes this path on to the real server. */
 const SERVER_URL = "/api";
 
+const pushChoice = devChoice("push");
+const push = new LocalPushChannel({ storage: indexedStorage, refused: pushChoice === "denied" });
+
 const services: Services = {
   http: axios.create({ baseURL: SERVER_URL }),
   tokenStore: browserTokenStore,
   storage: indexedStorage,
   location: devLocation(devChoice("location")),
   network: createNetinfoMonitor(SERVER_URL),
-  push: null,
+  push: pushChoice === "none" ? null : push,
   MapSurface: LeafletSurface,
   CodeScanner: ScriptedScanner,
 };
+offerScriptedPush(push, services);
 
 function AppInBrowser(): ReactNode {
   return (
     <>
       <KerbhoundRoot services={services} />
+      <PushNotification channel={push} />
       <MailNotification />
     </>
   );
