@@ -37,6 +37,8 @@ export class Postgres implements OnApplicationShutdown {
       query_timeout: MINUTE_MS,
       // and an instance cut off in mid-write would hold its fleet's counter.
       idle_in_transaction_session_timeout: MINUTE_MS,
+      // One row estimate that is too high makes PostgreSQL compile for longer than a query runs.
+      options: "-c jit=off",
       types: wireTypes(),
     });
     // A lost connection emits an error, idle or lent out, and one unheard ends the process.
