@@ -71,8 +71,8 @@ CREATE INDEX trips_by_start_square
 ALTER TABLE trips ALTER fleet_id SET STATISTICS 0;
 ALTER TABLE rider_events ALTER fleet_id SET STATISTICS 0;
 
--- Trip starts by H3 cell, one row an hour, so that a run need not read weeks of trips.
-CREATE TABLE hourly_starts (
+-- Starts and arrivals by H3 cell, one row an hour, so that a run need not read weeks of trips.
+CREATE TABLE hourly_trips (
   fleet_id uuid NOT NULL REFERENCES fleets,
   hour timestamptz NOT NULL,
   cells json NOT NULL,
@@ -89,23 +89,29 @@ CREATE TABLE uncounted_hours (
 );
 CREATE INDEX ON uncounted_hours (fleet_id, hour);
 
-CREATE FUNCTION note_added_starts() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION note_added_trips() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO uncounted_hours
-  SELECT DISTINCT fleet_id, date_bin('1 hour', started_at, 'epoch') FROM added;
+  SELECT DISTINCT fleet_id, date_bin('1 hour', at, 'epoch')
+  FROM added, LATERAL (VALUES (started_at), (ended_at)) stop(at) WHERE at IS NOT NULL;
   RETURN NULL;
 END $$;
-CREATE TRIGGER note_added_starts AFTER INSERT ON trips REFERENCING NEW TABLE AS added
-  FOR EACH STATEMENT EXECUTE FUNCTION note_added_starts();
+CREATE TRIGGER note_added_trips AFTER INSERT ON trips REFERENCING NEW TABLE AS added
+  FOR EACH STATEMENT EXECUTE FUNCTION note_added_trips();
 
-CREATE FUNCTION note_changed_start() RETURNS trigger LANGUAGE plpgsql AS $$
+-- A trip's end leaves the hour of its start alone, and with it the cached forecast.
+CREATE FUNCTION note_changed_trip() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  times timestamptz[] := ARRAY[OLD.ended_at, NEW.ended_at];
 BEGIN
+  IF (OLD.started_at, OLD.start_lat, OLD.start_lng)
+    IS DISTINCT FROM (NEW.started_at, NEW.start_lat, NEW.start_lng) THEN
+    times := times || OLD.started_at || NEW.started_at;
+  END IF;
   INSERT INTO uncounted_hours
-  SELECT DISTINCT NEW.fleet_id, date_bin('1 hour', started_at, 'epoch')
-  FROM unnest(ARRAY[OLD.started_at, NEW.started_at]) started_at;
+  SELECT DISTINCT NEW.fleet_id, date_bin('1 hour', at, 'epoch')
+  FROM unnest(times) at WHERE at IS NOT NULL;
   RETURN NULL;
 END $$;
-CREATE TRIGGER note_changed_start AFTER UPDATE ON trips FOR EACH ROW
-  WHEN ((OLD.started_at, OLD.start_lat, OLD.start_lng)
-    IS DISTINCT FROM (NEW.started_at, NEW.start_lat, NEW.start_lng))
-  EXECUTE FUNCTION note_changed_start();
+CREATE TRIGGER note_changed_trip AFTER UPDATE ON trips
+  FOR EACH ROW EXECUTE FUNCTION note_changed_trip();

@@ -3,6 +3,7 @@ import { isPlaced } from "@kerbhound/domain/geo";
 
 import {
   cellAt,
+  LONGEST_ERRAND_MS,
   WINDOW_HOURS,
 } from "../../apps/server/src/modules/analysis/demand/demand-cells.ts";
 import { DemandForecaster } from "../../apps/server/src/modules/analysis/demand/demand-forecaster.ts";
@@ -13,16 +14,39 @@ const FIRST_SCORED = 6 * WEEK;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-/** Scores the last two of the eight weeks from `startMs`, each block from the hours before it. */
-export function scoreForecast(trips, startMs: number) {
-  const startsByCell = new Map<string, Uint32Array>();
-  for (const { startedMs, from } of trips) {
-    const hour = Math.floor((startedMs - startMs) / HOUR_MS);
-    if (hour < 0 || hour >= HOURS || !isPlaced(from)) continue;
-    const cell = cellAt(from);
-    if (!startsByCell.has(cell)) startsByCell.set(cell, new Uint32Array(HOURS));
-    startsByCell.get(cell)[hour]++;
+/** For each cell, the number of `[time, place]` stops in each hour of the window. */
+function countByCell(stops, startMs: number) {
+  const counts = new Map<string, Uint32Array>();
+  for (const [atMs, place] of stops) {
+    const hour = Math.floor((atMs - startMs) / HOUR_MS);
+    if (hour >= HOURS || !isPlaced(place)) continue;
+    const cell = cellAt(place);
+    if (!counts.has(cell)) counts.set(cell, new Uint32Array(HOURS));
+    counts.get(cell)[hour]++;
   }
+  return counts;
+}
+
+function eachCountBefore(block: number, countsByCell, visit) {
+  for (const [cell, counts] of countsByCell) {
+    for (let hour = 0; hour < block; hour++) if (counts[hour] > 0) visit(hour, cell, counts[hour]);
+  }
+}
+
+/** Scores the last two of the eight weeks from `startMs`, each block from the hours before it. */
+export function scoreForecast(allTrips, startMs: number) {
+  const trips = allTrips.filter(({ startedMs, from }) => startedMs >= startMs && isPlaced(from));
+  const errands = trips.filter(
+    ({ startedMs, endedMs }) => endedMs >= startedMs && endedMs - startedMs <= LONGEST_ERRAND_MS,
+  );
+  const startsByCell = countByCell(
+    trips.map(({ startedMs, from }) => [startedMs, from]),
+    startMs,
+  );
+  const arrivalsByCell = countByCell(
+    errands.map(({ endedMs, to }) => [endedMs, to]),
+    startMs,
+  );
   if (startsByCell.size === 0) throw new Error("no trip starts in those eight weeks");
 
   const firstHour = startMs / HOUR_MS;
@@ -30,11 +54,12 @@ export function scoreForecast(trips, startMs: number) {
   let scored = 0;
   for (let block = FIRST_SCORED; block < HOURS; block += WINDOW_HOURS) {
     const forecaster = new DemandForecaster(firstHour + block);
-    for (const [cell, starts] of startsByCell) {
-      for (let hour = 0; hour < block; hour++) {
-        if (starts[hour] > 0) forecaster.learn(firstHour + hour, cell, starts[hour]);
-      }
-    }
+    eachCountBefore(block, startsByCell, (hour, cell, count) =>
+      forecaster.learn(firstHour + hour, cell, count, 0),
+    );
+    eachCountBefore(block, arrivalsByCell, (hour, cell, count) =>
+      forecaster.learn(firstHour + hour, cell, 0, count),
+    );
     const hours = Array.from({ length: WINDOW_HOURS }, (_, ahead) => firstHour + block + ahead);
     const forecast = new Map(forecaster.forecast(hours));
 

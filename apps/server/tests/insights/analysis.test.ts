@@ -149,6 +149,26 @@ test("trips count once when sent twice, and where they started once that is know
   }
 });
 
+test("more rides are expected out of a place to which riders have just come", async () => {
+  const fleet = await healthyFleet();
+  const endingAt =
+    ({ lat, lng }) =>
+    (trip) => ({ ...trip, endLat: lat, endLng: lng });
+  await fleet.send("trips", steadyTrips(fleet.workhorse, 10, 2, STATION).map(endingAt(place())));
+  await fleet.analyse();
+  expect(await fleet.open()).toMatchObject([{ demand: { vehiclesNeeded: 6 } }]);
+
+  await server.sql(
+    `UPDATE trips SET end_lat = start_lat, end_lng = start_lng
+     WHERE fleet_id = $1 AND ended_at > now() - interval '9 hours'`,
+    [fleet.id],
+  );
+  await fleet.analyse();
+  expect(await fleet.open()).toMatchObject([
+    { demand: { vehiclesNeeded: expect.toBeOneOf([8, 9]) } },
+  ]);
+});
+
 test("runs at once on several instances raise each finding once", async () => {
   const fleet = await healthyFleet();
   await fleet.addVehicles(600, { batteryPct: 5 });

@@ -14,7 +14,7 @@ function forecastAt(currentHour, cells) {
   for (const [cell, startsAt] of Object.entries(cells)) {
     for (let hour = (Math.floor(currentHour / 24) - 28) * 24; hour < currentHour + 3; hour++) {
       const starts = startsAt(new Date(hour * HOUR_MS), currentHour - hour);
-      if (starts > 0) forecaster.learn(hour, cell, starts);
+      forecaster.learn(hour, cell, starts, starts);
     }
   }
   return Object.fromEntries(

@@ -5,7 +5,7 @@ import { InsightsModule } from "../insights/insights.module.ts";
 import { AnalysisService } from "./analysis.service.ts";
 import { DemandFindingsService } from "./demand/demand-findings.service.ts";
 import { DemandOutlookService } from "./demand/demand-outlook.service.ts";
-import { HourlyStartsRepository } from "./demand/hourly-starts.repository.ts";
+import { HourlyTripsRepository } from "./demand/hourly-trips.repository.ts";
 import { EvidenceRepository } from "./evidence.repository.ts";
 import { NearbyStartsRepository } from "./nearby-starts.repository.ts";
 import { VehicleFindingsService } from "./vehicle-findings.service.ts";
@@ -17,7 +17,7 @@ import { VehicleFindingsService } from "./vehicle-findings.service.ts";
     DemandFindingsService,
     DemandOutlookService,
     EvidenceRepository,
-    HourlyStartsRepository,
+    HourlyTripsRepository,
     NearbyStartsRepository,
     VehicleFindingsService,
   ],

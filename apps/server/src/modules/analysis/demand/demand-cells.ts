@@ -1,4 +1,4 @@
-import { DAY_MS } from "@kerbhound/domain/durations";
+import { DAY_MS, HOUR_MS } from "@kerbhound/domain/durations";
 import type { Position } from "@kerbhound/domain/geo";
 import { latLngToCell } from "h3-js";
 
@@ -7,6 +7,9 @@ const H3_RESOLUTION = 8;
 
 /** How far back the engine looks at where and when trips start. */
 export const HISTORY_MS = 56 * DAY_MS;
+
+/** A longer trip is an outing or a forgotten lock, so its end does not count as an arrival. */
+export const LONGEST_ERRAND_MS = HOUR_MS;
 
 /** Demand is weighed against supply over this many hours. */
 export const WINDOW_HOURS = 3;

@@ -12,7 +12,7 @@ import {
   type DemandOutlook,
 } from "./demand-cells.ts";
 import { DemandForecaster } from "./demand-forecaster.ts";
-import { HourlyStartsRepository, type CellStarts } from "./hourly-starts.repository.ts";
+import { HourlyTripsRepository, type CellTrips } from "./hourly-trips.repository.ts";
 import { wallClockHour } from "./week-tally.ts";
 
 const FEWEST_DAYS_OF_HISTORY = 7;
@@ -24,7 +24,7 @@ export class DemandOutlookService {
 
   constructor(
     private readonly postgres: Postgres,
-    private readonly hourly: HourlyStartsRepository,
+    private readonly hourly: HourlyTripsRepository,
   ) {}
 
   /** The rides to expect from the nearest whole hour on. Null with too little history. */
@@ -48,12 +48,17 @@ export class DemandOutlookService {
     return this.postgres.transaction(async () => {
       const hours = await this.hourly.takeUncounted(fleetId, new Date(nowMs - HISTORY_MS));
       for (const hour of hours) {
-        const cells = new Map<string, CellStarts>();
-        await eachUnhurried(await this.hourly.listStartPlaces(fleetId, hour), (place) => {
+        const cells = new Map<string, CellTrips>();
+        await eachUnhurried(await this.hourly.listPlaces(fleetId, hour), (place) => {
           const cell = cellAt(place);
-          const counted = cells.get(cell);
-          if (counted) counted[1] += place.starts;
-          else cells.set(cell, [cell, place.starts, place.lat, place.lng]);
+          const [, starts, arrivals, lat, lng] = cells.get(cell) ?? [
+            cell,
+            0,
+            0,
+            place.lat,
+            place.lng,
+          ];
+          cells.set(cell, [cell, starts + place.starts, arrivals + place.arrivals, lat, lng]);
         });
         await this.hourly.store(fleetId, { hour, cells: [...cells.values()] });
       }
@@ -67,12 +72,12 @@ export class DemandOutlookService {
     windowStartMs: number,
   ): Promise<DemandOutlook | null> {
     const forecaster = new DemandForecaster(wallClockHour(thisHour.getTime(), timezone));
-    const busiest = new Map<string, CellStarts>();
+    const busiest = new Map<string, CellTrips>();
     for await (const { hour, cells } of this.hourly.hoursBefore(fleetId, thisHour)) {
       const localHour = wallClockHour(Date.parse(hour), timezone);
       await eachUnhurried(cells, (counted) => {
-        const [cell, starts] = counted;
-        forecaster.learn(localHour, cell, starts);
+        const [cell, starts, arrivals] = counted;
+        forecaster.learn(localHour, cell, starts, arrivals);
         if (starts >= (busiest.get(cell)?.[1] ?? 0)) busiest.set(cell, counted);
       });
     }
@@ -82,7 +87,7 @@ export class DemandOutlookService {
       wallClockHour(windowStartMs + (at - CHART_HOURS_BEFORE) * HOUR_MS, timezone),
     );
     const cells = await mapUnhurried(forecaster.forecast(hours), ([cell, rides]) => {
-      const [, , lat, lng] = busiest.get(cell)!;
+      const [, , , lat, lng] = busiest.get(cell)!;
       return [cell, { lat, lng, rides }] as const;
     });
     return { windowStartMs, cells: new Map(cells) };

@@ -3,6 +3,8 @@ import { HOUR_MS, MINUTE_MS } from "@kerbhound/domain/durations";
 
 export const DAY = 24;
 export const WEEK = 7 * DAY;
+/** 1970 began on a Thursday. */
+const MONDAY = -3 * DAY;
 
 /** How much another day tells about this one, where the same weekday counts 1. */
 const LIKE_DAY = 0.6;
@@ -15,9 +17,13 @@ export function wallClockHour(ms: number, timezone: string): number {
   return Math.floor((ms + tzOffset(timezone, new Date(ms)) * MINUTE_MS) / HOUR_MS);
 }
 
-/** Hours since Monday 00:00. 1970 began on a Thursday. */
+/** The weight of an hour: 1 for the one just ended, and less the older it is. */
+export function recency(hour: number, currentHour: number, halfLife: number): number {
+  return 0.5 ** ((currentHour - 1 - hour) / halfLife);
+}
+
 function hourOfWeek(hour: number): number {
-  return (hour + 3 * DAY) % WEEK;
+  return (hour - MONDAY) % WEEK;
 }
 
 function isWeekend(hour: number): boolean {
@@ -27,9 +33,11 @@ function isWeekend(hour: number): boolean {
 /** A sum for each hour of the week. */
 export class WeekTally {
   private readonly sums = new Float64Array(WEEK);
+  private likeDaySums: Float64Array | undefined;
 
   add(hour: number, amount: number): void {
     this.sums[hourOfWeek(hour)] = this.at(hour) + amount;
+    this.likeDaySums = undefined;
   }
 
   at(hour: number): number {
@@ -38,11 +46,8 @@ export class WeekTally {
 
   /** The sum for this time of day, with each weekday weighted by its likeness to this hour's. */
   onLikeDays(hour: number): number {
-    let sum = this.at(hour);
-    for (let other = hour + DAY; other < hour + WEEK; other += DAY) {
-      sum += this.at(other) * (isWeekend(other) === isWeekend(hour) ? LIKE_DAY : UNLIKE_DAY);
-    }
-    return sum;
+    this.likeDaySums ??= this.sums.map((_, at) => this.addUpLikeDays(MONDAY + at));
+    return this.likeDaySums[hourOfWeek(hour)] ?? 0;
   }
 
   aroundOnLikeDays(hour: number): number {
@@ -54,5 +59,13 @@ export class WeekTally {
 
   total(): number {
     return this.sums.reduce((sum, amount) => sum + amount);
+  }
+
+  private addUpLikeDays(hour: number): number {
+    let sum = this.at(hour);
+    for (let other = hour + DAY; other < hour + WEEK; other += DAY) {
+      sum += this.at(other) * (isWeekend(other) === isWeekend(hour) ? LIKE_DAY : UNLIKE_DAY);
+    }
+    return sum;
   }
 }

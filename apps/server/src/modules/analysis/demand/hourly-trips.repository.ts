@@ -2,19 +2,25 @@ import type { Position } from "@kerbhound/domain/geo";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../../common/database/postgres.ts";
+import { LONGEST_ERRAND_MS } from "./demand-cells.ts";
 
 const HOURS_AT_ONCE = 24;
 
-/** A cell's starts in one hour, and the place where most of them were. */
-export type CellStarts = [cell: string, starts: number, lat: number, lng: number];
+/** A cell's trips in one hour, and the place where most of them started. */
+export type CellTrips = [cell: string, starts: number, arrivals: number, lat: number, lng: number];
+
+interface PlaceTrips extends Position {
+  starts: number;
+  arrivals: number;
+}
 
 interface CountedHour {
   hour: string;
-  cells: CellStarts[];
+  cells: CellTrips[];
 }
 
 @Injectable()
-export class HourlyStartsRepository {
+export class HourlyTripsRepository {
   constructor(private readonly postgres: Postgres) {}
 
   /**
@@ -23,10 +29,10 @@ export class HourlyStartsRepository {
    */
   async takeUncounted(fleetId: string, oldest: Date): Promise<string[]> {
     await this.postgres.rows("SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", [
-      `hourly-starts ${fleetId}`,
+      `hourly-trips ${fleetId}`,
     ]);
     const taken = await this.postgres.rows<{ hour: string }>(
-      `WITH forgotten AS (DELETE FROM hourly_starts WHERE fleet_id = $1 AND hour < $2),
+      `WITH forgotten AS (DELETE FROM hourly_trips WHERE fleet_id = $1 AND hour < $2),
        taken AS (
          DELETE FROM uncounted_hours WHERE fleet_id = $1 AND hour < (
            SELECT coalesce(min(hour), $2) + interval '${HOURS_AT_ONCE} hours'
@@ -39,21 +45,25 @@ export class HourlyStartsRepository {
     return taken.map(({ hour }) => hour);
   }
 
-  /** An hour's starts by squares of about 10 m, the busiest first. */
-  listStartPlaces(fleetId: string, hour: string): Promise<(Position & { starts: number })[]> {
-    return this.postgres.rows(
-      `SELECT round(avg(start_lat) * 1e5) / 1e5 AS lat, round(avg(start_lng) * 1e5) / 1e5 AS lng,
-         count(*) AS starts
-       FROM trips
-       WHERE fleet_id = $1 AND date_bin('1 hour', started_at, 'epoch') = $2 AND start_lat IS NOT NULL
-       GROUP BY floor(start_lat * 1e4), floor(start_lng * 1e4) ORDER BY starts DESC, lat, lng`,
-      [fleetId, hour],
+  /** An hour's starts and arrivals by squares of about 10 m, the one with most starts first. */
+  listPlaces(fleetId: string, hour: string): Promise<PlaceTrips[]> {
+    return this.postgres.rows<PlaceTrips>(
+      `SELECT round(avg(lat) * 1e5) / 1e5 AS lat, round(avg(lng) * 1e5) / 1e5 AS lng,
+         count(*) FILTER (WHERE is_start) AS starts, count(*) FILTER (WHERE NOT is_start) AS arrivals
+       FROM trips, LATERAL (
+         VALUES (true, started_at, start_lat, start_lng), (false, ended_at, end_lat, end_lng)
+       ) stop(is_start, at, lat, lng)
+       WHERE fleet_id = $1 AND start_lat IS NOT NULL
+         AND date_bin('1 hour', started_at, 'epoch') BETWEEN $2::timestamptz - $3::interval AND $2
+         AND date_bin('1 hour', at, 'epoch') = $2 AND at - started_at <= $3 AND lat IS NOT NULL
+       GROUP BY floor(lat * 1e4), floor(lng * 1e4) ORDER BY starts DESC, 1, 2`,
+      [fleetId, hour, `${LONGEST_ERRAND_MS} milliseconds`],
     );
   }
 
   async store(fleetId: string, { hour, cells }: CountedHour): Promise<void> {
     await this.postgres.rows(
-      `INSERT INTO hourly_starts (fleet_id, hour, cells) VALUES ($1, $2, $3)
+      `INSERT INTO hourly_trips (fleet_id, hour, cells) VALUES ($1, $2, $3)
        ON CONFLICT (fleet_id, hour) DO UPDATE SET cells = excluded.cells, revision = excluded.revision`,
       [fleetId, hour, JSON.stringify(cells)],
     );
@@ -61,7 +71,7 @@ export class HourlyStartsRepository {
 
   async latestRevision(fleetId: string, before: Date): Promise<number | null> {
     const { max } = await this.postgres.one<{ max: number | null }>(
-      "SELECT max(revision) FROM hourly_starts WHERE fleet_id = $1 AND hour < $2",
+      "SELECT max(revision) FROM hourly_trips WHERE fleet_id = $1 AND hour < $2",
       [fleetId, before],
     );
     return max;
@@ -72,7 +82,7 @@ export class HourlyStartsRepository {
     let until: string | undefined = before.toISOString();
     while (until) {
       const page: CountedHour[] = await this.postgres.rows<CountedHour>(
-        `SELECT hour, cells FROM hourly_starts WHERE fleet_id = $1 AND hour < $2
+        `SELECT hour, cells FROM hourly_trips WHERE fleet_id = $1 AND hour < $2
          ORDER BY hour DESC LIMIT ${HOURS_AT_ONCE}`,
         [fleetId, until],
       );
