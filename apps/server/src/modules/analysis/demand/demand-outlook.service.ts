@@ -29,9 +29,12 @@ export class DemandOutlookService {
 
   /** The rides to expect from the nearest whole hour on. Null with too little history. */
   async get(fleet: FleetMoment): Promise<DemandOutlook | null> {
-    while (await this.recountSomeHours(fleet));
-
     const thisHour = new Date(Math.floor(fleet.nowMs / HOUR_MS) * HOUR_MS);
+    await this.hourly.forgetBefore(fleet.id, new Date(thisHour.getTime() - HISTORY_MS));
+    // Only ever backward, so that trips arriving meanwhile cannot keep the run here.
+    let before: string | undefined = thisHour.toISOString();
+    while (before) before = await this.recountSomeHours(fleet.id, before);
+
     const windowStartMs = Math.round(fleet.nowMs / HOUR_MS) * HOUR_MS;
     const revision = await this.hourly.latestRevision(fleet.id, thisHour);
     const basis = JSON.stringify([thisHour, windowStartMs, revision, fleet.timezone]);
@@ -43,10 +46,10 @@ export class DemandOutlookService {
     return outlook;
   }
 
-  /** False when none was left to count. */
-  private recountSomeHours({ id: fleetId, nowMs }: FleetMoment): Promise<boolean> {
+  /** Gives the oldest hour that it counted, if any. */
+  private recountSomeHours(fleetId: string, before: string): Promise<string | undefined> {
     return this.postgres.transaction(async () => {
-      const hours = await this.hourly.takeUncounted(fleetId, new Date(nowMs - HISTORY_MS));
+      const hours = await this.hourly.takeUncounted(fleetId, before);
       for (const hour of hours) {
         const cells = new Map<string, CellTrips>();
         await eachUnhurried(await this.hourly.listPlaces(fleetId, hour), (place) => {
@@ -62,7 +65,7 @@ export class DemandOutlookService {
         });
         await this.hourly.store(fleetId, { hour, cells: [...cells.values()] });
       }
-      return hours.length > 0;
+      return hours[0];
     });
   }
 

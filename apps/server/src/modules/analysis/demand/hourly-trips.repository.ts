@@ -23,24 +23,31 @@ interface CountedHour {
 export class HourlyTripsRepository {
   constructor(private readonly postgres: Postgres) {}
 
+  async forgetBefore(fleetId: string, oldest: Date): Promise<void> {
+    await this.postgres.rows(
+      `WITH counted AS (DELETE FROM hourly_trips WHERE fleet_id = $1 AND hour < $2)
+       DELETE FROM uncounted_hours WHERE fleet_id = $1 AND hour < $2`,
+      [fleetId, oldest],
+    );
+  }
+
   /**
-   * Takes some of the hours whose trips have changed, and forgets all before `oldest`. Call in a
-   * transaction: it locks out other counters, which could store an older count over a newer one.
+   * Takes the latest few of the hours whose trips have changed, and lists them oldest first. Call in
+   * a transaction: it locks out other counters, which could store an older count over a newer one.
    */
-  async takeUncounted(fleetId: string, oldest: Date): Promise<string[]> {
+  async takeUncounted(fleetId: string, before: string): Promise<string[]> {
     await this.postgres.rows("SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", [
       `hourly-trips ${fleetId}`,
     ]);
     const taken = await this.postgres.rows<{ hour: string }>(
-      `WITH forgotten AS (DELETE FROM hourly_trips WHERE fleet_id = $1 AND hour < $2),
-       taken AS (
-         DELETE FROM uncounted_hours WHERE fleet_id = $1 AND hour < (
-           SELECT coalesce(min(hour), $2) + interval '${HOURS_AT_ONCE} hours'
-           FROM uncounted_hours WHERE fleet_id = $1 AND hour >= $2
+      `WITH taken AS (
+         DELETE FROM uncounted_hours WHERE fleet_id = $1 AND hour < $2 AND hour > (
+           SELECT max(hour) - interval '${HOURS_AT_ONCE} hours'
+           FROM uncounted_hours WHERE fleet_id = $1 AND hour < $2
          ) RETURNING hour
        )
-       SELECT DISTINCT hour FROM taken WHERE hour >= $2`,
-      [fleetId, oldest],
+       SELECT DISTINCT hour FROM taken ORDER BY hour`,
+      [fleetId, before],
     );
     return taken.map(({ hour }) => hour);
   }
