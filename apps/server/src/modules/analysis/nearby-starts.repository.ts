@@ -47,16 +47,8 @@ export class NearbyStartsRepository {
     while (counts.length < probes.length) {
       const some = probes.slice(counts.length, counts.length + PROBES_A_QUERY);
       const sent = JSON.stringify(some, ["lat", "lng", "fromMs", "toMs"]);
-      const rows = await this.postgres.transaction(async () => {
-        // The planner guesses a million squares a probe, and would compile for longer than it runs.
-        await this.postgres.rows("SET LOCAL jit = off");
-        return this.postgres.rows<{ count: number }>(COUNT_STARTS, [
-          fleetId,
-          sent,
-          reachM / METRES_A_DEGREE,
-          most,
-        ]);
-      });
+      const values = [fleetId, sent, reachM / METRES_A_DEGREE, most];
+      const rows = await this.postgres.rows<{ count: number }>(COUNT_STARTS, values);
       counts.push(...rows.map(({ count }) => count));
     }
     return counts;
