@@ -1,4 +1,5 @@
 -- What changes seldom. A change to `stamp` sends the whole record through the live feed.
+-- The stamp has no index, since with one each edit would write to every index of the table.
 CREATE TABLE vehicles (
   fleet_id uuid NOT NULL REFERENCES fleets,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -27,8 +28,7 @@ CREATE TABLE vehicles (
   UNIQUE (fleet_id, key),
   UNIQUE (fleet_id, folded_code),
   UNIQUE (fleet_id, device_id)
-);
-CREATE INDEX ON vehicles (fleet_id, stamp);
+) WITH (fillfactor = 80);
 
 -- What reports change, one row a vehicle. None of it is indexed, and pages keep room,
 -- so that an update stays in its page and touches no index.

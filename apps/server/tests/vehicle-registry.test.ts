@@ -50,6 +50,7 @@ test("an import is all or nothing, names both rows of a clash, and can be run ag
   const progress = [];
   const onProgress = (done) => progress.push(done);
   expect(await registry.importAll(fleet.id, rows, { onProgress })).toEqual(tally);
+  expect((await fleet.list()).map(({ code }) => code)).toEqual(rows.map(({ code }) => code));
   expect(progress).toEqual([5000, 5998]);
   expect(await registry.importAll(fleet.id, rows)).toMatchObject({ added: 0, unchanged: 6000 });
 });

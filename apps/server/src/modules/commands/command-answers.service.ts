@@ -52,7 +52,7 @@ export class CommandAnswersService {
     batch: GatewayBatch<CommandAnswer>,
   ): Promise<void> {
     const ids = Array.from(batch.items.values(), ({ id }) => id);
-    const commands = await this.commands.liveAround(fleetId, ids);
+    const commands = await this.commands.liveFrom(fleetId, ids);
     const byId = new Map(commands.map((command) => [command.id, command]));
     const failures = new Map<string, string | null>();
 

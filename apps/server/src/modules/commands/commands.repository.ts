@@ -5,6 +5,7 @@ import { FAILURE_REASONS, GUARDED_ACTIONS } from "@kerbhound/domain/job-rules";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
+import { unplanned } from "../../common/database/unplanned.ts";
 
 /** Notified with a fleet's id when its commands commit. */
 export const COMMANDS_CHANNEL = "kerbhound_commands";
@@ -70,12 +71,15 @@ export class CommandsRepository {
     );
   }
 
-  /** The named commands and the others of their vehicles, if handed out and unexpired, in order. */
-  liveAround(fleetId: string, ids: string[]): Promise<LiveCommand[]> {
+  /** The named commands and their vehicles' later ones, if handed out and unexpired, in order. */
+  liveFrom(fleetId: string, ids: string[]): Promise<LiveCommand[]> {
     return this.postgres.rows<LiveCommand>(
       `SELECT id, vehicle_id AS "vehicleId", action, status FROM (
          SELECT *, bool_or(id = ANY($2)) OVER (PARTITION BY vehicle_id) AS named
-         FROM commands WHERE ${UNEXPIRED} AND status <> 'waiting'
+         FROM commands WHERE ${UNEXPIRED} AND status <> 'waiting' AND expires_at >= (
+           SELECT min(expires_at) FROM commands
+           WHERE fleet_id = $1 AND id = ANY(${unplanned(2, "uuid[]")}) GROUP BY fleet_id
+         )
        ) live WHERE named ORDER BY seq`,
       [fleetId, ids],
     );
@@ -87,7 +91,7 @@ export class CommandsRepository {
       `WITH settled AS (
          UPDATE commands
          SET status = CASE WHEN $3::jsonb ->> id::text IS NULL THEN 'ok' ELSE 'failed' END
-         WHERE fleet_id = $1 AND id = ANY($2) RETURNING *
+         WHERE fleet_id = $1 AND id = ANY(${unplanned(2, "uuid[]")}) RETURNING *
        )
        INSERT INTO command_outcomes (fleet_id, job_id, vehicle_id, failure)
        SELECT fleet_id, job_id, vehicle_id, $3::jsonb ->> id::text FROM settled`,

@@ -1,14 +1,14 @@
 import { promisify } from "node:util";
 import zlib from "node:zlib";
 
-import { SECOND_MS } from "@kerbhound/domain/durations";
 import { readCursor } from "@kerbhound/domain/feed-cursor";
 import { encodeFeed, replyStart, type StampedFleet } from "@kerbhound/domain/feed-encode";
 
 import { CopiedVehicles } from "./copied-vehicles.ts";
 import type { FleetChanges } from "./feed.repository.ts";
 
-const FRESH_FOR_MS = SECOND_MS;
+/** Short of a second by enough to store a report and send a reply, so the feed lags one at most. */
+const FRESH_FOR_MS = 750;
 const gzip = promisify(zlib.gzip);
 
 /** Whether the caller may have seen something, at another instance, that this copy lacks. */

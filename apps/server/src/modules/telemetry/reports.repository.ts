@@ -2,6 +2,7 @@ import type { DeviceReport } from "@kerbhound/domain/gateway";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
+import { unplanned } from "../../common/database/unplanned.ts";
 import { READINGS } from "./readings.ts";
 
 export interface DatedReport {
@@ -74,14 +75,12 @@ export class ReportsRepository {
    */
   store(fleetId: string, stamp: number, runs: DatedReport[][]): Promise<SkippedDevice[]> {
     const { inputs, assignments } = tabulate(runs);
-    // Subqueries hide the values from the planner, which then goes by the index whatever it
-    // believes of the batch's size or the fleet's.
-    const arrays = inputs.map(({ type }, at) => `(SELECT $${at + 3}::${type}[])`);
+    const arrays = inputs.map(({ type }, at) => unplanned(at + 3, `${type}[]`));
     return this.postgres.rows<SkippedDevice>(
       `WITH stored AS (
          UPDATE vehicle_telemetry t SET stamp = $2, ${assignments.join()}
          FROM unnest(${arrays.join()}) AS r(${inputs.map(({ name }) => name).join()})
-         WHERE t.fleet_id = (SELECT $1::uuid) AND t.device_id = r.device_id
+         WHERE t.fleet_id = ${unplanned(1, "uuid")} AND t.device_id = r.device_id
            AND (${asTime("first_ms")} < t.device_fitted_at) IS NOT TRUE
          RETURNING r.device_id
        )

@@ -2,6 +2,7 @@ import type { HardwareState } from "@kerbhound/domain/vehicle-detail";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
+import { unplanned } from "../../common/database/unplanned.ts";
 import { READINGS } from "./readings.ts";
 
 export interface Switches {
@@ -40,7 +41,7 @@ export class TelemetryRepository {
          locked_at = greatest(locked_at, CASE WHEN ${locked} IS NOT NULL THEN $5::timestamptz END),
          headlight_on = coalesce(${headlightOn}, headlight_on),
          headlight_at = greatest(headlight_at, CASE WHEN ${headlightOn} IS NOT NULL THEN $5 END)
-       WHERE fleet_id = $1 AND vehicle_id = ANY($3)`,
+       WHERE fleet_id = $1 AND vehicle_id = ANY(${unplanned(3, "uuid[]")})`,
       [fleetId, stamp, [...byVehicle.keys()], Object.fromEntries(byVehicle), new Date()],
     );
   }

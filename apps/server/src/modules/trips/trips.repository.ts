@@ -2,6 +2,7 @@ import type { Trip } from "@kerbhound/domain/vehicle-detail";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
+import { unplanned } from "../../common/database/unplanned.ts";
 
 export interface StoredTrip extends Trip {
   startLat: number | null;
@@ -51,9 +52,9 @@ export class TripsRepository {
     );
     await this.postgres.rows(
       `UPDATE vehicle_telemetry t SET stamp = $2, in_trip = NOT in_trip
-       WHERE fleet_id = $1 AND vehicle_id = ANY($3) AND in_trip <> (
-         SELECT ended_at IS NULL FROM trips WHERE fleet_id = $1 AND vehicle_id = t.vehicle_id
-         ${NEWEST_FIRST} LIMIT 1
+       WHERE fleet_id = $1 AND vehicle_id = ANY(${unplanned(3, "uuid[]")}) AND in_trip <> (
+         SELECT ended_at IS NULL FROM trips
+         WHERE fleet_id = t.fleet_id AND vehicle_id = t.vehicle_id ${NEWEST_FIRST} LIMIT 1
        )`,
       [fleetId, stamp, trips.map(({ vehicleId }) => vehicleId)],
     );

@@ -24,8 +24,8 @@ export class VehiclesService {
     private readonly edits: VehicleEditsService,
   ) {}
 
-  async list(fleetId: string): Promise<Vehicle[]> {
-    return (await this.vehicles.all(fleetId)).map(withState);
+  async *list(fleetId: string): AsyncGenerator<Vehicle[]> {
+    for await (const slice of this.vehicles.all(fleetId)) yield slice.map(withState);
   }
 
   async get(fleetId: string, id: string): Promise<Vehicle> {
