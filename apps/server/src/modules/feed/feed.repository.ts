@@ -38,7 +38,7 @@ export interface FleetChanges extends Omit<StampedFleet, "vehicles"> {
 }
 
 // A restart, a failover or a restore can each turn the counter back, and each changes one of these.
-const EPOCH = `left(md5(concat_ws(' ', c.fleet_id, extract(epoch FROM pg_postmaster_start_time()),
+export const EPOCH = `left(md5(concat_ws(' ', c.fleet_id, extract(epoch FROM pg_postmaster_start_time()),
   (SELECT oid FROM pg_database WHERE datname = current_database()),
   pg_relation_filenode('fleet_counters'))), 12)`;
 

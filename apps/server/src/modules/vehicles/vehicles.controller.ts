@@ -1,4 +1,4 @@
-import { Readable } from "node:stream";
+import { PassThrough } from "node:stream";
 
 import {
   vehicleEditSchema,
@@ -25,12 +25,14 @@ export class VehiclesController {
   @Replies("Every vehicle, straight from the database", z.object({ items: z.array(vehicleSchema) }))
   async list(@Caller() { fleetId }: AnyCaller): Promise<StreamableFile> {
     // Turned into bytes a slice at a time, so a large fleet neither fills the heap nor stalls polls.
-    const parts = [Buffer.from('{"items":[')];
+    const body = new PassThrough();
+    body.write('{"items":[');
+    let separator = "";
     for await (const slice of this.vehicles.list(fleetId)) {
-      parts.push(Buffer.from((parts.length > 1 ? "," : "") + JSON.stringify(slice).slice(1, -1)));
+      body.write(separator + JSON.stringify(slice).slice(1, -1));
+      separator = ",";
     }
-    parts.push(Buffer.from("]}"));
-    return new StreamableFile(Readable.from(parts), { type: "application/json; charset=utf-8" });
+    return new StreamableFile(body.end("]}"), { type: "application/json; charset=utf-8" });
   }
 
   @Patch(":id")

@@ -9,7 +9,7 @@ import { VehicleEditsService } from "./vehicle-edits.service.ts";
 import { VehiclesRepository, type StoredVehicle } from "./vehicles.repository.ts";
 
 function withState(stored: StoredVehicle): Vehicle {
-  const { inTrip, alarmOn, heldUntil, offlineAfterMin, ...vehicle } = stored;
+  const { key, inTrip, alarmOn, heldUntil, offlineAfterMin, ...vehicle } = stored;
   const lastSeenMs = vehicle.lastSeenAt === null ? null : Date.parse(vehicle.lastSeenAt);
   const heldUntilMs = heldUntil === null ? null : Date.parse(heldUntil);
   const facts = { inTrip, alarmOn, lastSeenMs, heldUntilMs };
