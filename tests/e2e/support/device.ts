@@ -1,7 +1,11 @@
 import type { BrowserContext, Page } from "@playwright/test";
 
-/** Chromium logs this itself for a refusal or a lost connection, which tests bring about. */
-const FAILED_REQUEST = /^Failed to load resource: /;
+const NOT_OURS = [
+  // Chromium, for a refusal or a lost connection, which tests bring about.
+  "Failed to load resource: ",
+  // react-native-web, when Paper asks for an animation that only a phone has.
+  "Animated: `useNativeDriver` is not supported",
+];
 
 /** Notes whatever no test may cause. A request to anywhere but the front door is never sent. */
 export async function watchForFaults(context: BrowserContext, origin: string, faults: string[]) {
@@ -15,7 +19,8 @@ export async function watchForFaults(context: BrowserContext, origin: string, fa
   await context.routeWebSocket(/./, (socket) => faults.push(`WebSocket to ${socket.url()}`));
   context.on("weberror", (event) => faults.push(`Page error: ${event.error().stack}`));
   context.on("console", (message) => {
-    if (["error", "warning"].includes(message.type()) && !FAILED_REQUEST.test(message.text())) {
+    const ours = !NOT_OURS.some((start) => message.text().startsWith(start));
+    if (["error", "warning"].includes(message.type()) && ours) {
       faults.push(`Console ${message.type()}: ${message.text()}`);
     }
   });
