@@ -3,6 +3,7 @@ import { z } from "zod";
 import { hardwareActionSchema, jobResultSchema } from "./bulk-job.ts";
 import { insightSchema } from "./insight.ts";
 import { idSchema, textSchema, timeSchema } from "./primitives.ts";
+import { cancelReasonSchema, reservationSchema } from "./reservation.ts";
 import { taskSchema } from "./task.ts";
 import { vehicleModeSchema, vehicleSchema } from "./vehicle.ts";
 
@@ -40,11 +41,9 @@ const vehicleChangeSchema = z.discriminatedUnion("kind", [
   /** `before` is the trip's id. */
   z.object({ kind: z.literal("trip_closed"), before: z.string(), after: z.null() }),
   /** `after` is the spot's name. */
-  z.object({
-    kind: z.enum(["reserved", "released", "hold_cancelled"]),
-    before: z.null(),
-    after: z.string(),
-  }),
+  z.object({ kind: z.enum(["reserved", "released"]), before: z.null(), after: z.string() }),
+  /** `before` is the spot's name. */
+  z.object({ kind: z.literal("hold_cancelled"), before: z.string(), after: cancelReasonSchema }),
 ]);
 export type VehicleChange = z.infer<typeof vehicleChangeSchema>;
 
@@ -65,6 +64,7 @@ export type VehicleActivity = z.infer<typeof activitySchema>;
 
 export const vehicleDetailSchema = vehicleSchema.extend({
   inTrip: z.boolean(),
+  hold: reservationSchema.nullable(),
   hardware: hardwareStateSchema,
   /** The last ten, newest first. */
   trips: z.array(tripSchema),

@@ -12,6 +12,13 @@ async function insight(fleet, server) {
   return (await fleet.operator.get("/insights")).body.items[0].id;
 }
 
+const SPOT = { name: "Grand & State", ...LOOP, radiusM: 30, capacity: 5, active: true };
+const spot = async (fleet) => (await fleet.supervisor.post("/spots", SPOT)).body.id;
+async function hold(fleet) {
+  const path = `/spots/${await spot(fleet)}/reservations`;
+  return (await fleet.operator.post(path, { vehicleIds: fleet.ids })).body.items[0];
+}
+
 const plain = () => ({});
 const sending = (body) => () => ({ body });
 /** A call on a record made for it. On a list's route, the record only fills the list. */
@@ -63,6 +70,22 @@ export const ROUTES = {
   "GET /bulk-jobs": [STAFF, on(job)],
   "GET /bulk-jobs/:id": [STAFF, on(job)],
   "POST /bulk-jobs/:id/undo": [STAFF, on(job)],
+
+  "GET /spots": [STAFF, on(spot)],
+  "POST /spots": [SUPERVISOR, sending(SPOT)],
+  "GET /spots/:id": [STAFF, on(async (fleet) => (await hold(fleet)).spotId)],
+  "PATCH /spots/:id": [SUPERVISOR, on(spot, { ...SPOT, capacity: 8 })],
+  "POST /spots/:id/reservations": [
+    STAFF,
+    async (fleet) => ({ id: await spot(fleet), body: { vehicleIds: [vehicle(fleet)] } }),
+  ],
+  "POST /spots/:id/release": [
+    STAFF,
+    (fleet) =>
+      hold(fleet).then(({ id, spotId }) => ({ id: spotId, body: { reservationIds: [id] } })),
+  ],
+  "POST /reservations/:id/release": [STAFF, hold],
+  "POST /reservations/:id/cancel": [STAFF, hold],
 
   "GET /insights": [STAFF, on(insight)],
   "GET /insights/count": [STAFF, on(insight)],

@@ -2,6 +2,7 @@ import { Module } from "@nestjs/common";
 
 import { AccountsModule } from "../accounts/accounts.module.ts";
 import { InsightsModule } from "../insights/insights.module.ts";
+import { SpotsModule } from "../spots/spots.module.ts";
 import { AnalysisService } from "./analysis.service.ts";
 import { DemandFindingsService } from "./demand/demand-findings.service.ts";
 import { DemandOutlookService } from "./demand/demand-outlook.service.ts";
@@ -11,7 +12,7 @@ import { NearbyStartsRepository } from "./nearby-starts.repository.ts";
 import { VehicleFindingsService } from "./vehicle-findings.service.ts";
 
 @Module({
-  imports: [AccountsModule, InsightsModule],
+  imports: [AccountsModule, InsightsModule, SpotsModule],
   providers: [
     AnalysisService,
     DemandFindingsService,

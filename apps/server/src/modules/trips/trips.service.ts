@@ -10,6 +10,7 @@ import { conflict, notFound } from "../../common/errors/refusal.ts";
 import { FleetWriter } from "../../common/fleet-writes/fleet-writer.ts";
 import { ActivityRepository } from "../activity/activity.repository.ts";
 import { CommandsRepository } from "../commands/commands.repository.ts";
+import { DeparturesService } from "../spots/departures.service.ts";
 import { VehicleRegistryRepository } from "../vehicles/vehicle-registry.repository.ts";
 import { VehiclesService } from "../vehicles/vehicles.service.ts";
 import { mergeTrips, tripFrom } from "./trip-merge.ts";
@@ -24,6 +25,7 @@ export class TripsService {
     private readonly registry: VehicleRegistryRepository,
     private readonly commands: CommandsRepository,
     private readonly activity: ActivityRepository,
+    private readonly departures: DeparturesService,
   ) {}
 
   async take(fleetId: string, batch: GatewayBatch<TripNotice>): Promise<void> {
@@ -84,5 +86,6 @@ export class TripsService {
     if (trips.length === 0) return;
     await this.trips.save(fleetId, stamp, trips);
     await this.commands.failThoseEndangeringRiders(fleetId);
+    await this.departures.followTrips(fleetId, stamp, trips);
   }
 }

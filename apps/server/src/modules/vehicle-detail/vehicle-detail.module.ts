@@ -1,6 +1,7 @@
 import { Module } from "@nestjs/common";
 
 import { ActivityModule } from "../activity/activity.module.ts";
+import { HoldsModule } from "../holds/holds.module.ts";
 import { InsightsModule } from "../insights/insights.module.ts";
 import { TelemetryModule } from "../telemetry/telemetry.module.ts";
 import { TripsModule } from "../trips/trips.module.ts";
@@ -9,7 +10,14 @@ import { VehicleDetailController } from "./vehicle-detail.controller.ts";
 import { VehicleDetailService } from "./vehicle-detail.service.ts";
 
 @Module({
-  imports: [ActivityModule, InsightsModule, TelemetryModule, TripsModule, VehiclesModule],
+  imports: [
+    ActivityModule,
+    HoldsModule,
+    InsightsModule,
+    TelemetryModule,
+    TripsModule,
+    VehiclesModule,
+  ],
   controllers: [VehicleDetailController],
   providers: [VehicleDetailService],
 })

@@ -2,6 +2,7 @@ import type { VehicleDetail } from "@kerbhound/domain/vehicle-detail";
 import { Injectable } from "@nestjs/common";
 
 import { ActivityRepository } from "../activity/activity.repository.ts";
+import { ReservationsRepository } from "../holds/reservations.repository.ts";
 import { InsightsService } from "../insights/insights.service.ts";
 import { TelemetryRepository } from "../telemetry/telemetry.repository.ts";
 import { TripsRepository } from "../trips/trips.repository.ts";
@@ -14,6 +15,7 @@ const ACTIVITY_SHOWN = 30;
 export class VehicleDetailService {
   constructor(
     private readonly vehicles: VehiclesService,
+    private readonly reservations: ReservationsRepository,
     private readonly telemetry: TelemetryRepository,
     private readonly trips: TripsRepository,
     private readonly insights: InsightsService,
@@ -21,10 +23,11 @@ export class VehicleDetailService {
   ) {}
 
   async get(fleetId: string, id: string): Promise<VehicleDetail> {
-    const [vehicle, activity, [lastCommand = null]] = await Promise.all([
+    const [vehicle, activity, [lastCommand = null], [hold = null]] = await Promise.all([
       this.vehicles.get(fleetId, id),
       this.activity.latest(fleetId, id, ACTIVITY_SHOWN),
       this.activity.latest(fleetId, id, 1, "command"),
+      this.reservations.holdsOf(fleetId, [id]),
     ]);
     // Read after the commands, so that a confirmed lock never shows beside an open one.
     const [{ inTrip, ...readings }, trips, insights] = await Promise.all([
@@ -33,6 +36,16 @@ export class VehicleDetailService {
       this.insights.flagging(fleetId, id),
     ]);
     const hardware = { ...readings, iotOnline: vehicle.state !== "offline" };
-    return { ...vehicle, inTrip, hardware, trips, tasks: [], insights, activity, lastCommand };
+    return {
+      ...vehicle,
+      inTrip,
+      hold,
+      hardware,
+      trips,
+      tasks: [],
+      insights,
+      activity,
+      lastCommand,
+    };
   }
 }

@@ -8,6 +8,7 @@ import {
   type ActivityEntry,
   type Author,
 } from "../activity/activity.repository.ts";
+import { HoldsService } from "../holds/holds.service.ts";
 import {
   VehiclesRepository,
   type EditableFields,
@@ -46,6 +47,7 @@ export class VehicleEditsService {
   constructor(
     private readonly vehicles: VehiclesRepository,
     private readonly activity: ActivityRepository,
+    private readonly holds: HoldsService,
   ) {}
 
   /**
@@ -84,5 +86,6 @@ export class VehicleEditsService {
   ): Promise<void> {
     await this.vehicles.saveEdits(author.fleetId, stamp, changes);
     await this.activity.append(author, entries);
+    await this.holds.followEdits(author, stamp, entries);
   }
 }

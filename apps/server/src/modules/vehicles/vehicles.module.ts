@@ -2,6 +2,7 @@ import { Module } from "@nestjs/common";
 
 import { ActivityModule } from "../activity/activity.module.ts";
 import { CommandsModule } from "../commands/commands.module.ts";
+import { HoldsModule } from "../holds/holds.module.ts";
 import { TelemetryModule } from "../telemetry/telemetry.module.ts";
 import { VehicleEditsService } from "./vehicle-edits.service.ts";
 import { VehicleRegistryRepository } from "./vehicle-registry.repository.ts";
@@ -19,7 +20,7 @@ const shared = [
 ];
 
 @Module({
-  imports: [ActivityModule, CommandsModule, TelemetryModule],
+  imports: [ActivityModule, CommandsModule, HoldsModule, TelemetryModule],
   controllers: [VehiclesController],
   providers: shared,
   exports: shared,

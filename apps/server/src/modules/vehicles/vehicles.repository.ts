@@ -48,6 +48,14 @@ export class VehiclesRepository {
     return this.postgres.first<StoredVehicle>(`${SELECT_VEHICLES} AND v.id = $2`, [fleetId, id]);
   }
 
+  async byId(fleetId: string, ids: string[]): Promise<Map<string, StoredVehicle>> {
+    const vehicles = await this.postgres.rows<StoredVehicle>(
+      `${SELECT_VEHICLES} AND v.id = ANY($2) AND t.vehicle_id = ANY($2)`,
+      [fleetId, ids],
+    );
+    return new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
+  }
+
   /** Read under `FleetWriter`, they stay true until the write ends. */
   async targets(fleetId: string, ids: string[]): Promise<Map<string, TargetVehicle>> {
     const vehicles = await this.postgres.rows<TargetVehicle>(

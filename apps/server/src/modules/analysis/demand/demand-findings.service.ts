@@ -1,10 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from "@kerbhound/domain/durations";
 import type { Position } from "@kerbhound/domain/geo";
+import { freeSlots } from "@kerbhound/domain/spot-rules";
 import { Injectable } from "@nestjs/common";
 
 import { mapUnhurried } from "../../../common/unhurried.ts";
 import { FindingsService } from "../../insights/findings.service.ts";
 import type { Finding } from "../../insights/insights.types.ts";
+import { SpotsService } from "../../spots/spots.service.ts";
 import type { FleetMoment, StreetVehicle } from "../analysis.types.ts";
 import { detectDemandGaps, RIDER_WALK_M } from "../detectors/demand-gap.detector.ts";
 import { isRideable } from "../detectors/vehicle-rules.ts";
@@ -23,6 +25,7 @@ export class DemandFindingsService {
     private readonly evidence: EvidenceRepository,
     private readonly starts: NearbyStartsRepository,
     private readonly findings: FindingsService,
+    private readonly spots: SpotsService,
   ) {}
 
   async find(
@@ -33,11 +36,12 @@ export class DemandFindingsService {
   ): Promise<Finding[]> {
     const rideable = vehicles.filter((vehicle) => isRideable(vehicle, fleet));
     const suspects = aboutVehicles.filter(({ kind }) => kind === "damage_suspected");
+    const spots = (await this.spots.list(fleet.id)).filter(({ active }) => active);
     return detectDemandGaps(
       {
         outlook,
         rideable,
-        spots: [],
+        spots: spots.map((spot) => ({ ...spot, room: freeSlots(spot) })),
         missedSearches: await this.missedSearches(fleet, rideable),
         openCells: await this.findings.openCells(fleet.id),
         suspectIds: new Set(suspects.flatMap(({ vehicleIds }) => vehicleIds)),
