@@ -1,8 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import { vehicleSchema } from "@kerbhound/domain/vehicle";
 import { expect, test } from "vitest";
 
+import { SPOT } from "./spots/spot-fleet.ts";
 import { createStockedFleet } from "./support/stocked-fleet.ts";
 import { startTestServer } from "./support/test-server.ts";
 
@@ -52,7 +51,7 @@ test.each(["storage", "retired"])("an edit to %s during a trip is refused whole"
 
 test("storage takes a vehicle out of its spot, and an undo puts it back", async () => {
   const { fleet, id, edit } = await oneVehicle();
-  const spotId = randomUUID();
+  const spotId = (await fleet.supervisor.post("/spots", SPOT)).body.id;
   await server.sql("UPDATE vehicles SET spot_id = $2 WHERE id = $1", [id, spotId]);
   expect((await edit({ version: 1, mode: "collect" })).body.spotId).toBe(spotId);
   const job = await fleet.sendJob("mode", { mode: "storage" }, [id]);

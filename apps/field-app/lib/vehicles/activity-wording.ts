@@ -1,3 +1,4 @@
+import { CANCEL_CAUSES } from "@kerbhound/domain/spot-rules";
 import type { VehicleActivity } from "@kerbhound/domain/vehicle-detail";
 
 import { describeTagChange } from "../jobs/job-wording";
@@ -33,7 +34,10 @@ export function describeActivity({ kind, before, after }: VehicleActivity): {
     case "released":
       return { label: `Released into ${after}`, icon: "golf-outline" };
     case "hold_cancelled":
-      return { label: `Reservation for ${after} cancelled`, icon: "close-circle-outline" };
+      return {
+        label: `Reservation for ${before} cancelled ${CANCEL_CAUSES[after]}`,
+        icon: "close-circle-outline",
+      };
   }
 }
 

@@ -127,6 +127,21 @@ test("nothing is said of strays or demand until a week of history has come, howe
   ]);
 });
 
+test("a demand gap names the nearest active spot with room, and counts vehicles on their way", async () => {
+  const fleet = await healthyFleet();
+  await fleet.send("rider-events", searches(STATION, 6));
+  const addSpot = async (fields) =>
+    (await fleet.supervisor.post("/spots", { ...STATION, radiusM: 30, capacity: 1, ...fields }))
+      .body;
+  const full = await addSpot({ name: "Full" });
+  await addSpot({ name: "Inactive", active: false });
+  const { id, name } = await addSpot({ name: "Further", ...place(3900) });
+  const [vehicle] = (await fleet.operator.get("/vehicles")).body.items;
+  await fleet.operator.post(`/spots/${full.id}/reservations`, { vehicleIds: [vehicle.id] });
+  await fleet.analyse();
+  expect(await fleet.open()).toMatchObject([{ demand: { vehiclesNeeded: 5, spot: { id, name } } }]);
+});
+
 test("a search that had a vehicle near, or led to a ride, is no missed demand", async () => {
   const fleet = await healthyFleet();
   await fleet.send("rider-events", [...searches(place(200), 20), ...searches(STATION, 6)]);
