@@ -32,11 +32,12 @@ const RANK = {
   devicePart: 7,
 };
 const SHORTEST_DEVICE_PART = 5;
+/** Accents too, once they are decomposed. */
 const SEPARATORS = /[^\p{L}\p{N}]/gu;
 const LEADING_ZEROS = /(^|\D)0+(?=\d)/g;
 
 function spell(text: string): Spelling {
-  const lower = text.normalize("NFKC").toLowerCase();
+  const lower = text.normalize("NFKD").toLowerCase();
   return {
     compact: lower.replace(SEPARATORS, ""),
     bare: lower.replace(LEADING_ZEROS, "$1").replace(SEPARATORS, ""),
@@ -112,12 +113,6 @@ export function vehiclesNamed<Found extends Searchable>(
   return bestNamed(hitsByRank(vehicles, code.trim()));
 }
 
-/** Pasting into a one-line field turns line breaks into spaces, yet "V 42" is a single code. */
-function splitCodes(text: string): string[] {
-  const codes = text.split(/[,;\t\r\n]+/).flatMap((part) => part.match(/\D*\d\S*|\D+$/g) ?? []);
-  return [...new Set(codes.map((code) => code.trim()))].filter((code) => spell(code).compact);
-}
-
 export interface SearchResult<Found> {
   /** Best first; for a list, in the list's order. */
   hits: Found[];
@@ -126,22 +121,35 @@ export interface SearchResult<Found> {
   missing: string[];
 }
 
+/**
+ * A one-line field turns pasted line breaks into spaces, so every word may be a code. Yet "V 42" is
+ * one code, so each word is first tried with the next.
+ */
 function findListed<Found extends Searchable>(
   vehicles: readonly Found[],
-  codes: string[],
+  words: string[],
 ): SearchResult<Found> {
+  const pairs = words.map((word, at) => (/\d/.test(word) ? "" : `${word} ${words[at + 1] ?? ""}`));
   // One pass narrows the fleet, so that 200 codes do not cost 200 scans of it.
-  const wanted = new Set(codes.flatMap((code): string[] => Object.values(spell(code))));
+  const wanted = new Set(
+    [...words, ...pairs].flatMap((code): string[] => Object.values(spell(code))),
+  );
+  wanted.delete("");
   const candidates = vehicles.filter((vehicle) => {
     const { compact, bare, number, device } = entryOf(vehicle);
     return wanted.has(compact) || wanted.has(bare) || wanted.has(number) || wanted.has(device);
   });
-  const named = codes.map((code) => vehiclesNamed(candidates, code));
-  return {
-    hits: [...new Set(named.flat())],
-    isList: true,
-    missing: codes.filter((_, index) => named[index]?.length === 0),
-  };
+
+  const hits = new Set<Found>();
+  const missing = new Set<string>();
+  for (let at = 0; at < words.length; at++) {
+    let named = vehiclesNamed(candidates, pairs[at]!);
+    if (named.length > 0) at++;
+    else named = vehiclesNamed(candidates, words[at]!);
+    if (named.length === 0) missing.add(words[at]!);
+    for (const vehicle of named) hits.add(vehicle);
+  }
+  return { hits: [...hits], isList: true, missing: [...missing] };
 }
 
 /** Finds one code as it is typed, or every code of a pasted list. */
@@ -149,11 +157,11 @@ export function searchVehicles<Found extends Searchable>(
   vehicles: readonly Found[],
   text: string,
 ): SearchResult<Found> {
-  const ranks = hitsByRank(vehicles, text.trim());
-  const codes = splitCodes(text);
-  const isOneSpacedCode =
-    !/[,;\t\r\n]/.test(text.trim()) &&
-    ranks.slice(0, RANK.sameNumber).some((hits) => hits.length > 0);
-  if (codes.length > 1 && !isOneSpacedCode) return findListed(vehicles, codes);
-  return { hits: ([] as Found[]).concat(...ranks), isList: false, missing: [] };
+  const words = text.split(/[\s,;]+/).filter((word) => spell(word).compact);
+  // "12 34" is two vehicles, though it would also spell V-1234.
+  const surelyList = words.length > 1 && /[,;\t\r\n]|^[\d ]+$/.test(text.trim());
+  const hits = surelyList ? [] : ([] as Found[]).concat(...hitsByRank(vehicles, text.trim()));
+  return hits.length === 0 && words.length > 1
+    ? findListed(vehicles, words)
+    : { hits, isList: false, missing: [] };
 }

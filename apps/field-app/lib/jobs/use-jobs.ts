@@ -55,6 +55,8 @@ function useJobStarter<Input>(
     retryWithinMs,
     onSuccess: (job) => {
       client.setQueryData(pathKey(pathTo("bulk-jobs", job.id)), job);
+      // So that an open vehicle shows the command as sent.
+      void client.invalidateQueries({ queryKey: pathKey("/vehicles") });
       followJob(job);
       onSent?.(job);
     },
