@@ -4,7 +4,9 @@ import { searchHitTest } from "@kerbhound/domain/vehicle-filters";
 import type { ReactNode } from "react";
 
 import { useFilters } from "../../lib/filters/filter-store";
+import { useInsightInAddress } from "../../lib/insights/use-insight-in-address";
 import { useMapStore } from "../../lib/map/map-store";
+import { InsightMapCard } from "../insights/insight-map-card";
 import { BlankSlate } from "../ui/blank-slate";
 import { NoVehicles } from "../vehicles/no-vehicles";
 import { FloatingCard } from "./floating-card";
@@ -21,6 +23,7 @@ interface Props {
 export function MapCard({ fleet, shown, focused }: Props): ReactNode {
   const filters = useFilters();
   const spotlight = useMapStore((state) => state.spotlight);
+  useInsightInAddress();
   if (focused)
     return (
       <PeekCard
@@ -29,7 +32,9 @@ export function MapCard({ fleet, shown, focused }: Props): ReactNode {
         hidden={!spotlight && !searchHitTest(fleet, filters)(focused)}
       />
     );
-  if (spotlight) return <SpotlightCard spotlight={spotlight} vehicles={shown} />;
+  if (spotlight?.insightId !== undefined)
+    return <InsightMapCard id={spotlight.insightId} fleet={fleet} />;
+  if (spotlight) return <SpotlightCard caption={spotlight} vehicles={shown} />;
   if (shown.some(isPlaced)) return null;
   return (
     <FloatingCard name="Why the map is empty">

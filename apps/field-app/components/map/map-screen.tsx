@@ -50,10 +50,12 @@ export function MapScreen(): ReactNode {
   const filtered = useFilteredFleet(fleet);
   const { camera, size, focusedId, pileIds, lassoOn, spotlight } = useMapStore();
   const cover = useMemo(
-    () => ({ top: top + 150, bottom: spotlight ? 220 : 110 }),
+    () => ({ top: top + 150, bottom: spotlight ? 280 : 110 }),
     [top, spotlight],
   );
-  const matches = spotlight ? findVehicles(fleet, spotlight.vehicleIds) : filtered.matches;
+  const matches = spotlight?.vehicleIds
+    ? findVehicles(fleet, spotlight.vehicleIds)
+    : filtered.matches;
   const focused = findVehicle(fleet, focusedId);
   useFirstCamera(fleet, size, cover);
   const view = fleet && camera && size && { camera, size, area: areaInView(camera, size) };
@@ -102,7 +104,7 @@ export function MapScreen(): ReactNode {
         />
       </View>
       <View style={[StyleSheet.absoluteFill, styles.head, { paddingTop: top + 12 }]}>
-        <MapHeader filtered={{ ...filtered, matches }} chipsApply={!spotlight} />
+        <MapHeader filtered={{ ...filtered, matches }} chipsApply={!spotlight?.vehicleIds} />
       </View>
       {fleet && pileIds && <PileSheet fleet={fleet} ids={pileIds} />}
     </View>

@@ -2,7 +2,7 @@ import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { closeSpotlight, type Spotlight } from "../../lib/map/map-store";
+import { closeSpotlight, type SpotlightCaption } from "../../lib/map/map-store";
 import { SelectAllButton } from "../selection/select-all-button";
 import { Button } from "../ui/button";
 import { Column, Row } from "../ui/layout";
@@ -10,19 +10,26 @@ import { SquareButton } from "../ui/square-button";
 import { Text } from "../ui/text";
 import { FloatingCard } from "./floating-card";
 
-export function SpotlightCard({
-  spotlight: { title, note, action },
-  vehicles,
-}: {
-  spotlight: Spotlight;
+interface Props {
+  caption: SpotlightCaption;
   vehicles: readonly LiveVehicle[];
-}): ReactNode {
+  /** A line above the title. */
+  lead?: ReactNode;
+  /** Between the note and the buttons. */
+  children?: ReactNode;
+}
+
+export function SpotlightCard({
+  caption: { title, note, action },
+  vehicles,
+  lead,
+  children,
+}: Props): ReactNode {
+  const heading = <Text kind="cardTitle">{title}</Text>;
   return (
     <FloatingCard name={title}>
-      <Row style={styles.head}>
-        <Column grow>
-          <Text kind="cardTitle">{title}</Text>
-        </Column>
+      <Row gap={0} style={styles.head}>
+        <Column grow>{lead ?? heading}</Column>
         <SquareButton
           name="Show the whole fleet"
           icon="close-outline"
@@ -30,15 +37,21 @@ export function SpotlightCard({
           onPress={closeSpotlight}
         />
       </Row>
-      {!!note && (
-        <Text kind="label" ink="secondary" numberOfLines={4}>
-          {note}
-        </Text>
+      {(!!lead || !!note) && (
+        <Column gap={4}>
+          {!!lead && heading}
+          <Text kind="label" ink="secondary" numberOfLines={4}>
+            {note}
+          </Text>
+        </Column>
       )}
-      <Row>
-        {action && <Button {...action} grow />}
-        <SelectAllButton vehicles={vehicles} kind="primary" grow />
-      </Row>
+      {children}
+      {(action || vehicles.length > 0) && (
+        <Row>
+          {action && <Button {...action} grow />}
+          <SelectAllButton vehicles={vehicles} kind="primary" grow />
+        </Row>
+      )}
     </FloatingCard>
   );
 }

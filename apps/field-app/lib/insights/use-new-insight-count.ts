@@ -1,3 +1,7 @@
+import { useCountRaisedAfter } from "./use-insights";
+import { useSeenMark } from "./use-seen-mark";
+
 export function useNewInsightCount(): number {
-  return 0;
+  const [mark] = useSeenMark();
+  return useCountRaisedAfter(mark);
 }

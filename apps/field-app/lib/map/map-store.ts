@@ -20,15 +20,27 @@ interface Flight {
   minZoom?: number;
 }
 
-/** A few vehicles, such as a finding's or a task's, shown in place of the filtered fleet. */
-export interface Spotlight {
+export interface SpotlightCaption {
   title: string;
   note: string;
-  vehicleIds: readonly string[];
+  action?: { label: string; onPress: () => void };
+  insightId?: never;
+  asOf?: never;
+}
+
+interface SpotlitInsight {
+  insightId: string;
+  /** The `updatedAt` of the copy that is shown. Absent until one has loaded. */
+  asOf?: string;
+}
+
+/** What the map is showing for another screen, such as a finding or a task. */
+export type Spotlight = (SpotlightCaption | SpotlitInsight) & {
+  /** Shown in place of the filtered fleet. */
+  vehicleIds?: readonly string[];
   /** The ground that it is about. */
   zone?: Position & { radiusM: number };
-  action?: { label: string; onPress: () => void };
-}
+};
 
 interface MapState {
   /** Null until the map has first been placed. */

@@ -39,9 +39,9 @@ export function useFirstCamera(
       framing.current = area && cameraFraming(area, size, STREET_ZOOM, cover);
       useMapStore.setState({ camera: framing.current });
     }
-    const { camera, focusedId } = useMapStore.getState();
+    const { camera, focusedId, spotlight } = useMapStore.getState();
     if (!framing.current || !camera || !myPosition) return;
-    const untouched = !focusedId && isUnmoved(camera, framing.current);
+    const untouched = !focusedId && !spotlight && isUnmoved(camera, framing.current);
     framing.current = null;
     const among = fleet.vehicles.some(
       (vehicle) => isPlaced(vehicle) && metresBetween(vehicle, myPosition) < NEAR_ME_M / 2,

@@ -1,0 +1,1 @@
+export { InsightLink as default } from "../../components/insights/insight-link";
