@@ -2,6 +2,7 @@ import { MAX_ZOOM, MIN_ZOOM } from "@kerbhound/field-app/lib/map/camera";
 import type { MapSurfaceProps } from "@kerbhound/field-app/lib/services/map-surface";
 import { FONT } from "@kerbhound/field-app/lib/theme/metrics";
 import { usePalette } from "@kerbhound/field-app/lib/theme/themed-styles";
+import { useIsFocused } from "expo-router";
 import L from "leaflet";
 import {
   useEffect,
@@ -50,6 +51,8 @@ export function LeafletSurface({
         [-90, -180],
         [90, 180],
       ],
+      // A hidden map would measure nothing and lose its centre.
+      trackResize: false,
       zoomControl: false,
       attributionControl: false,
       // A zoom that ends after its map has been removed throws.
@@ -67,7 +70,8 @@ export function LeafletSurface({
     return watchLongPress(opened, (place) => longPress(place));
   }, []);
   useEffect(() => () => void map?.remove(), [map]);
-  useEffect(() => void map?.invalidateSize(), [map, size.width, size.height]);
+  const inView = useIsFocused();
+  useEffect(() => void (inView && map?.invalidateSize()), [map, size.width, size.height, inView]);
   useEffect(() => {
     const ground = map && groundLayers(palette).addTo(map);
     return () => void ground?.remove();

@@ -3,6 +3,8 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useOffline } from "../../lib/backend/connection-store";
+import { dotted } from "../../lib/format/quantities";
+import { useDistanceAway } from "../../lib/format/use-formats";
 import { useShowInsight } from "../../lib/insights/open-insight";
 import { taskForInsight } from "../../lib/insights/task-for-insight";
 import { useIsSupervisor } from "../../lib/session/use-me";
@@ -34,6 +36,7 @@ export const InsightCard = memo(function InsightCard({
   const supervisor = useIsSupervisor();
   const offline = useOffline();
   const show = useShowInsight();
+  const away = useDistanceAway(insight);
   const { title, message, demand } = insight;
   return (
     <Card
@@ -49,7 +52,7 @@ export const InsightCard = memo(function InsightCard({
           <View style={styles.corner}>
             <SquareButton
               name="Dismiss insight"
-              icon="close-outline"
+              icon="eye-off-outline"
               kind="bare"
               disabled={offline}
               onPress={() => onDismiss(insight)}
@@ -62,7 +65,7 @@ export const InsightCard = memo(function InsightCard({
           {title}
         </Text>
         <Text kind="label" ink="secondary">
-          {message}
+          {dotted(away && `${away} away`, message)}
         </Text>
       </Column>
       {demand && <DemandChart hours={demand.hours} />}

@@ -9,6 +9,8 @@ import { useMapStore, type Spotlight } from "../map/map-store";
 
 /** About the size of the engine's cell. */
 const DEMAND_AREA_M = 500;
+/** The card pushes the map's buttons up along its right edge, where they would hide a pin. */
+const SHARE_UNDER_TOOLS = 0.2;
 
 function spotlightOn({ id, updatedAt, vehicleIds, demand, lat, lng }: Insight): Spotlight {
   return {
@@ -24,7 +26,8 @@ function spotlightOn({ id, updatedAt, vehicleIds, demand, lat, lng }: Insight): 
 function areaOf(insight: Insight, fleet: LiveFleet): Area {
   const { left, top, right, bottom } = areaOfCircle(insight, insight.demand ? DEMAND_AREA_M : 0);
   const vehicles = findVehicles(fleet, insight.vehicleIds).filter(isPlaced);
-  return areaAround([{ x: left, y: top }, { x: right, y: bottom }, ...vehicles]);
+  const area = areaAround([{ x: left, y: top }, { x: right, y: bottom }, ...vehicles]);
+  return { ...area, right: area.right + (area.right - area.left) * SHARE_UNDER_TOOLS };
 }
 
 /** Keeps the map's vehicles those of the insight. The camera moves only as the insight is opened. */

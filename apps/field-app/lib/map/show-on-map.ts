@@ -1,4 +1,4 @@
-import { goToMap } from "../navigation/go-back";
+import { goToTab } from "../navigation/go-back";
 import { showSelectionSheet } from "../selection/selection-store";
 import { STREET_ZOOM, type Area } from "./camera";
 import { closePeek, useMapStore, type Spotlight } from "./map-store";
@@ -11,5 +11,5 @@ export function showOnMap(area: Area | null, spotlight: Spotlight | null = null)
   closePeek();
   showSelectionSheet(null);
   useMapStore.setState({ spotlight, flight: area && { area, maxZoom: STREET_ZOOM } });
-  goToMap();
+  goToTab({ pathname: "/", params: { insight: spotlight?.insightId } });
 }

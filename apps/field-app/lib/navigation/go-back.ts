@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 
 /** A screen opened from a link may have nothing behind it. */
 export function goBack(): void {
@@ -11,7 +11,12 @@ export function goToTabs(): void {
   if (router.canDismiss()) router.dismissAll();
 }
 
+export function goToTab(href: Href): void {
+  // One step, which a form with unsaved changes can stop whole. It does nothing from another tab.
+  router.dismissTo(href);
+  if (!router.canDismiss()) router.navigate(href);
+}
+
 export function goToMap(): void {
-  goToTabs();
-  router.navigate("/");
+  goToTab("/");
 }
