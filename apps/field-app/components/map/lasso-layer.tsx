@@ -29,7 +29,7 @@ export function LassoLayer({ onLoop }: { onLoop: (loop: Point[]) => void }): Rea
 
   return (
     <View
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.canvas]}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={extend}
@@ -59,5 +59,8 @@ export function LassoLayer({ onLoop }: { onLoop: (loop: Point[]) => void }): Rea
   );
 }
 
-// Touches are placed relative to the view that they land on, so the drawing must take none.
-const styles = StyleSheet.create({ drawing: { flex: 1, pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  canvas: { touchAction: "none" },
+  // Touches are placed relative to the view that they land on, so the drawing must take none.
+  drawing: { flex: 1, pointerEvents: "none" },
+});

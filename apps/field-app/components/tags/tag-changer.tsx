@@ -24,7 +24,11 @@ export function TagChanger({ vehicles, draft, onChange }: Props): ReactNode {
   );
   const ownTags = vehicles.flatMap(({ tags }) => tags);
   const known = new Set([...ownTags, ...fleetTags]);
-  const listed = [...draft.add.filter((tag) => !known.has(tag)), ...known];
+  const sought = normaliseTag(draft.typed);
+  const coined = [...draft.add, sought].filter((tag) => tag !== "" && !known.has(tag));
+  const listed = [...new Set([...coined, ...known])].filter(
+    (tag) => tag.includes(sought) || draft.add.includes(tag) || draft.remove.includes(tag),
+  );
   const holdersOf = (tag: string): number =>
     vehicles.filter(({ tags }) => tags.includes(tag)).length;
   const { problem } = readTagDraft(draft);
@@ -49,12 +53,7 @@ export function TagChanger({ vehicles, draft, onChange }: Props): ReactNode {
         onSubmitEditing={() => !problem && onChange(withTypedAdded(draft))}
       />
       <TagChoiceRows
-        tags={listed.filter(
-          (tag) =>
-            tag.includes(normaliseTag(draft.typed)) ||
-            draft.add.includes(tag) ||
-            draft.remove.includes(tag),
-        )}
+        tags={listed}
         noteOf={noteOf}
         labels={["Add", "Remove"]}
         isOffered={(tag, side) => holdersOf(tag) !== (side === 0 ? vehicles.length : 0)}

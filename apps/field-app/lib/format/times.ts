@@ -1,7 +1,5 @@
-import { tz } from "@date-fns/tz";
+import { tzOffset } from "@date-fns/tz";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@kerbhound/domain/durations";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { format } from "date-fns/format";
 
 /** "8 s", "42 min", "3 h", "2 days". Never negative. */
 export function formatSpan(ms: number): string {
@@ -22,11 +20,21 @@ export function formatCountdown(ms: number): string {
 
 const NEARBY_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
+const inUtc = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
+  new Intl.DateTimeFormat("en-GB", { timeZone: "UTC", ...options });
+const weekdayAndDate = inUtc({ weekday: "short", day: "numeric", month: "short" });
+const dateAndYear = inUtc({ day: "numeric", month: "short", year: "numeric" });
+
+/** The time that reads in UTC as `atMs` does in the zone. */
+function wallClockMs(atMs: number, timezone: string): number {
+  return atMs + tzOffset(timezone, new Date(atMs)) * MINUTE_MS;
+}
+
 /** "Today 02:14" or "Mon 4 Jan 02:14", on the fleet's clock whatever the phone's is set to. */
 export function formatMoment(atMs: number, nowMs: number, timezone: string): string {
-  const inZone = { in: tz(timezone) };
-  const days = differenceInCalendarDays(atMs, nowMs, inZone);
+  const wallMs = wallClockMs(atMs, timezone);
+  const days = Math.floor(wallMs / DAY_MS) - Math.floor(wallClockMs(nowMs, timezone) / DAY_MS);
   const day =
-    NEARBY_DAYS[days] ?? format(atMs, Math.abs(days) < 180 ? "EEE d MMM" : "d MMM yyyy", inZone);
-  return `${day} ${format(atMs, "HH:mm", inZone)}`;
+    NEARBY_DAYS[days] ?? (Math.abs(days) < 180 ? weekdayAndDate : dateAndYear).format(wallMs);
+  return `${day} ${new Date(wallMs).toISOString().slice(11, 16)}`;
 }
