@@ -8,7 +8,7 @@ const NOT_OURS = [
 ];
 
 /** Notes whatever no test may cause. A request to anywhere but the front door is never sent. */
-export async function watchForFaults(context: BrowserContext, origin: string, faults: string[]) {
+async function watchForFaults(context: BrowserContext, origin: string, faults: string[]) {
   await context.route(
     (url) => url.origin !== origin,
     (route) => {
@@ -23,6 +23,14 @@ export async function watchForFaults(context: BrowserContext, origin: string, fa
     if (["error", "warning"].includes(message.type()) && ours) {
       faults.push(`Console ${message.type()}: ${message.text()}`);
     }
+  });
+}
+
+export async function prepareDevice(context: BrowserContext, origin: string, faults: string[]) {
+  await watchForFaults(context, origin, faults);
+  // Else the scheduled analysis could drop a notification on any test. `?push=on` asks for them.
+  await context.addInitScript(() => {
+    if (location.protocol === "http:") sessionStorage["kerbhound.push"] ??= "none";
   });
 }
 

@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
 
 import { createScratchDatabase } from "../../../apps/server/tests/support/scratch-database.ts";
-import { openSignedIn, watchForFaults } from "./device.ts";
+import { openSignedIn, prepareDevice } from "./device.ts";
 import { createFleet, type TestFleet } from "./fleet.ts";
 import { startHardware } from "./hardware.ts";
 import { startStack, type Stack } from "./stack.ts";
@@ -48,7 +48,7 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
   faults: ({}, use) => use([]),
 
   async context({ context, stack, faults }, use) {
-    await watchForFaults(context, stack.url, faults);
+    await prepareDevice(context, stack.url, faults);
     await use(context);
     expect(faults, "The browser met no fault").toEqual([]);
   },
@@ -69,7 +69,7 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
     await use(async (member, path) => {
       const device = await context.browser().newContext();
       devices.push(device);
-      await watchForFaults(device, stack.url, faults);
+      await prepareDevice(device, stack.url, faults);
       return openSignedIn(await device.newPage(), stack.url, member, path);
     });
     await Promise.all(devices.map((device) => device.close()));

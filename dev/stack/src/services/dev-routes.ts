@@ -22,7 +22,7 @@ export interface Login {
   role: Role;
 }
 
-export interface DevInfo {
+interface DevInfo {
   fleetName: string;
   logins: readonly Login[];
   /** Where the dev user stands. */
