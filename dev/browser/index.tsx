@@ -4,6 +4,7 @@ import { LocalPushChannel } from "@kerbhound/dev-stand-ins/local-push-channel";
 import { PushNotification } from "@kerbhound/dev-stand-ins/push-notification";
 import { offerScriptedPush } from "@kerbhound/dev-stand-ins/scripted-push";
 import { KerbhoundRoot } from "@kerbhound/field-app/components/shell/kerbhound-root";
+import { expoPhotoPicker } from "@kerbhound/field-app/lib/services/expo-photo-picker";
 import { createNetinfoMonitor } from "@kerbhound/field-app/lib/services/netinfo-monitor";
 import type { Services } from "@kerbhound/field-app/lib/services/services";
 import axios from "axios";
@@ -28,6 +29,7 @@ const services: Services = {
   http: axios.create({ baseURL: SERVER_URL }),
   tokenStore: browserTokenStore,
   storage: indexedStorage,
+  photos: expoPhotoPicker,
   location: devLocation(devChoice("location")),
   network: createNetinfoMonitor(SERVER_URL),
   push: pushChoice === "none" ? null : push,

@@ -1,5 +1,7 @@
-import type { ReactNode } from "react";
+import { useTaskSync } from "../../lib/tasks/use-task-sync";
 
-export function TaskQueueSender(): ReactNode {
+/** A component of its own, so that a poll renders nothing else. */
+export function TaskQueueSender(): null {
+  useTaskSync();
   return null;
 }

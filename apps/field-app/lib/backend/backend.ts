@@ -18,6 +18,7 @@ export interface Call<Reply> {
   params?: object;
   body?: unknown;
   idempotencyKey?: string;
+  responseType?: "blob";
   /** In place of the session's. */
   token?: string;
 }
@@ -62,6 +63,7 @@ export function createBackend(services: Services): Backend {
     params,
     body,
     idempotencyKey,
+    responseType,
     token = sessionToken(),
   }) => {
     const response = await requestPatiently(services.http, {
@@ -69,6 +71,7 @@ export function createBackend(services: Services): Backend {
       method,
       params,
       data: body,
+      ...(responseType && { responseType }),
       headers: {
         Authorization: token ? `Bearer ${token}` : null,
         "Idempotency-Key": idempotencyKey ?? null,

@@ -40,7 +40,7 @@ export type PagedRead<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 /** The same for a list that is paged with `?after=`. */
 export function usePagedRead<Page extends Paged<unknown>>(
   call: Call<Page>,
-  options: { refetchInterval?: number } = {},
+  options: { refetchInterval?: number; enabled?: boolean } = {},
 ): PagedRead<Page> {
   const backend = useBackend();
   return useInfiniteQuery({

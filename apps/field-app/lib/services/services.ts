@@ -3,6 +3,7 @@ import type { AxiosInstance } from "axios";
 import { createContext, use, type ComponentType } from "react";
 
 import type { MapSurfaceProps } from "./map-surface";
+import type { PhotoPicker } from "./photo-picker";
 import type { PushChannel } from "./push-channel";
 
 export type StopListening = () => void;
@@ -43,6 +44,7 @@ export interface Services {
   http: AxiosInstance;
   tokenStore: TokenStore;
   storage: KeyValueStore;
+  photos: PhotoPicker;
   location: LocationSource;
   network: NetworkMonitor;
   push: PushChannel | null;

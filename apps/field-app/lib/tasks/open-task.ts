@@ -8,6 +8,8 @@ import {
 import { router, useLocalSearchParams } from "expo-router";
 import { z } from "zod";
 
+import { goToTab } from "../navigation/go-back";
+
 /** What a new task's form starts with. */
 export interface TaskDraft {
   type?: TaskType | undefined;
@@ -39,6 +41,14 @@ const linkedDraftSchema = z
 
 export function openTask({ id }: { id: string }): void {
   router.navigate(`/tasks/${id}`);
+}
+
+export function openTaskForm({ id }: { id: string }, form: "edit" | "complete"): void {
+  router.navigate(`/tasks/${id}/${form}`);
+}
+
+export function goToTasks(): void {
+  goToTab("/tasks");
 }
 
 /** The draft travels in the link, so a reload keeps it. */

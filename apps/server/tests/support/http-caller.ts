@@ -10,11 +10,12 @@ export function httpCaller(url: string, token?: string) {
       },
       body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
     });
-    const text = await response.text();
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const isImage = response.headers.get("Content-Type")?.startsWith("image/");
     return {
       status: response.status,
       headers: response.headers,
-      body: text ? JSON.parse(text) : undefined,
+      body: isImage ? bytes : bytes.length > 0 ? JSON.parse(bytes.toString()) : undefined,
     };
   }
   return {

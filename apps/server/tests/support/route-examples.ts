@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { AnalysisService } from "../../src/modules/analysis/analysis.service.ts";
 import { createStockedFleet, LOOP, minutesAgo } from "./stocked-fleet.ts";
+import { addTask, samplePhoto } from "./task-samples.ts";
 
 const vehicle = (fleet) => fleet.ids[0];
 const job = async (fleet) =>
@@ -18,6 +19,16 @@ async function hold(fleet) {
   const path = `/spots/${await spot(fleet)}/reservations`;
   return (await fleet.operator.post(path, { vehicleIds: fleet.ids })).body.items[0];
 }
+
+const task = (status?) => async (fleet) => (await addTask(fleet, { status })).id;
+const taskFields = ({ ids, operator }) => ({
+  type: "repair",
+  vehicleIds: ids,
+  assigneeId: operator.id,
+  priority: "high",
+  dueAt: minutesAgo(-60),
+  notes: "Loose stem",
+});
 
 const plain = () => ({});
 const sending = (body) => () => ({ body });
@@ -86,6 +97,33 @@ export const ROUTES = {
   ],
   "POST /reservations/:id/release": [STAFF, hold],
   "POST /reservations/:id/cancel": [STAFF, hold],
+
+  "GET /tasks": [STAFF, on(task("done"))],
+  "GET /tasks/feed": [STAFF, on(task())],
+  "GET /tasks/:id": [STAFF, on(task())],
+  "GET /tasks/:id/photo": [
+    STAFF,
+    on(async (fleet) => (await addTask(fleet, { status: "done", photo: await samplePhoto() })).id),
+  ],
+  "POST /tasks": [
+    SUPERVISOR,
+    async (fleet, server) => ({
+      body: { ...taskFields(fleet), insightId: await insight(fleet, server) },
+    }),
+  ],
+  "PATCH /tasks/:id": [
+    SUPERVISOR,
+    async (fleet) => ({ id: await task()(fleet), body: { ...taskFields(fleet), version: 1 } }),
+  ],
+  "POST /tasks/:id/start": [STAFF, on(task())],
+  "POST /tasks/:id/complete": [
+    STAFF,
+    async (fleet) => ({
+      id: await task("in_progress")(fleet),
+      body: { notes: "Tightened", photo: await samplePhoto(), vehicleIds: [vehicle(fleet)] },
+    }),
+  ],
+  "POST /tasks/:id/cancel": [STAFF, on(task())],
 
   "GET /insights": [STAFF, on(insight)],
   "GET /insights/count": [STAFF, on(insight)],

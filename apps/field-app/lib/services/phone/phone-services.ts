@@ -5,6 +5,7 @@ import { Storage } from "expo-sqlite/kv-store";
 import { z } from "zod";
 
 import { expoLocationSource } from "../expo-location-source";
+import { expoPhotoPicker } from "../expo-photo-picker";
 import { createNetinfoMonitor } from "../netinfo-monitor";
 import type { Services } from "../services";
 import { CameraScanner } from "./camera-scanner";
@@ -35,6 +36,7 @@ export function createPhoneServices(): Services {
       },
       keys: () => Storage.getAllKeysAsync(),
     },
+    photos: expoPhotoPicker,
     location: expoLocationSource,
     network: createNetinfoMonitor(serverUrl),
     push: null,

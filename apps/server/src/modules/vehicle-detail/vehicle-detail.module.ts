@@ -3,6 +3,7 @@ import { Module } from "@nestjs/common";
 import { ActivityModule } from "../activity/activity.module.ts";
 import { HoldsModule } from "../holds/holds.module.ts";
 import { InsightsModule } from "../insights/insights.module.ts";
+import { TasksModule } from "../tasks/tasks.module.ts";
 import { TelemetryModule } from "../telemetry/telemetry.module.ts";
 import { TripsModule } from "../trips/trips.module.ts";
 import { VehiclesModule } from "../vehicles/vehicles.module.ts";
@@ -14,6 +15,7 @@ import { VehicleDetailService } from "./vehicle-detail.service.ts";
     ActivityModule,
     HoldsModule,
     InsightsModule,
+    TasksModule,
     TelemetryModule,
     TripsModule,
     VehiclesModule,

@@ -4,6 +4,7 @@ import { Injectable } from "@nestjs/common";
 import { ActivityRepository } from "../activity/activity.repository.ts";
 import { ReservationsRepository } from "../holds/reservations.repository.ts";
 import { InsightsService } from "../insights/insights.service.ts";
+import { TaskReadsService } from "../tasks/task-reads.service.ts";
 import { TelemetryRepository } from "../telemetry/telemetry.repository.ts";
 import { TripsRepository } from "../trips/trips.repository.ts";
 import { VehiclesService } from "../vehicles/vehicles.service.ts";
@@ -18,6 +19,7 @@ export class VehicleDetailService {
     private readonly reservations: ReservationsRepository,
     private readonly telemetry: TelemetryRepository,
     private readonly trips: TripsRepository,
+    private readonly tasks: TaskReadsService,
     private readonly insights: InsightsService,
     private readonly activity: ActivityRepository,
   ) {}
@@ -30,22 +32,13 @@ export class VehicleDetailService {
       this.reservations.holdsOf(fleetId, [id]),
     ]);
     // Read after the commands, so that a confirmed lock never shows beside an open one.
-    const [{ inTrip, ...readings }, trips, insights] = await Promise.all([
+    const [{ inTrip, ...readings }, trips, tasks, insights] = await Promise.all([
       this.telemetry.hardwareOf(fleetId, id),
       this.trips.latest(fleetId, id, TRIPS_SHOWN),
+      this.tasks.activeFor(fleetId, id),
       this.insights.flagging(fleetId, id),
     ]);
     const hardware = { ...readings, iotOnline: vehicle.state !== "offline" };
-    return {
-      ...vehicle,
-      inTrip,
-      hold,
-      hardware,
-      trips,
-      tasks: [],
-      insights,
-      activity,
-      lastCommand,
-    };
+    return { ...vehicle, inTrip, hold, hardware, trips, tasks, insights, activity, lastCommand };
   }
 }

@@ -1,0 +1,1 @@
+export { CompleteTaskScreen as default } from "../../../components/tasks/complete-task-screen";

@@ -1,0 +1,1 @@
+export { EditTaskScreen as default } from "../../../components/tasks/task-editor-screens";

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from "react";
+
+import { refusedEntries } from "../../lib/tasks/shown-task";
+import { photoUri } from "../../lib/tasks/task-labels";
+import { useKeptCompletion } from "../../lib/tasks/use-task";
+import { useDiscard, useQueueState } from "../../lib/tasks/use-task-queue";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { Notice } from "../ui/notice";
+import { QuestionDialog } from "../ui/question-dialog";
+import { Text } from "../ui/text";
+import { TaskPhoto } from "./task-photo";
+
+function KeptPhoto({ taskId }: { taskId: string }): ReactNode {
+  const photo = useKeptCompletion(taskId).data?.photo;
+  return !!photo && <TaskPhoto uri={photoUri(photo)} />;
+}
+
+/** What the server turned down, why, and what the phone has kept of it. */
+export function RefusedWork({ taskId }: { taskId: string }): ReactNode {
+  const entries = useQueueState((state) => state.entries);
+  const [asking, setAsking] = useState(false);
+  const discard = useDiscard();
+  const refused = refusedEntries(entries, taskId);
+  const entry = refused.at(-1);
+  if (!entry) return null;
+
+  function discardAll(): void {
+    setAsking(false);
+    discard(refused.map(({ id }) => id));
+  }
+  const message = `Your ${entry.move === "start" ? "start" : "completion"} was not accepted. ${entry.refusal}.`;
+  if (!entry.notes && !entry.hasPhoto)
+    return (
+      <Notice tone="danger" message={message} action={{ label: "Dismiss", onPress: discardAll }} />
+    );
+  return (
+    <Card>
+      <Notice tone="danger" message={message} />
+      <Text kind="caption" ink="secondary">
+        Kept on this phone
+      </Text>
+      {!!entry.notes && <Text selectable>{entry.notes}</Text>}
+      <KeptPhoto key={entry.id} taskId={taskId} />
+      <Button label="Discard" icon="trash-outline" onPress={() => setAsking(true)} />
+      {asking && (
+        <QuestionDialog
+          title="Discard this completion?"
+          message="Its notes and photo are only on this phone."
+          confirm={{ label: "Discard", kind: "danger", onPress: discardAll }}
+          cancelLabel="Keep it"
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}

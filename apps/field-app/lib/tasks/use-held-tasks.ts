@@ -1,0 +1,74 @@
+import type { Task } from "@kerbhound/domain/task";
+import {
+  applyTaskFeed,
+  heldTasksSchema,
+  taskFeedSchema,
+  withTasks,
+  type HeldTasks,
+} from "@kerbhound/domain/task-feed";
+import { isActive } from "@kerbhound/domain/task-rules";
+import {
+  useQuery,
+  type QueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useMemo } from "react";
+
+import { useBackend } from "../backend/backend";
+import { useServices } from "../services/services";
+import { useMe } from "../session/use-me";
+import { cacheKey, readSaved } from "../storage/saved-json";
+import { withQueue, type ShownTask } from "./shown-task";
+import { useQueueState } from "./use-task-queue";
+
+const HELD_TASKS_KEY = ["held-tasks"];
+
+export function savedTasksKey(fleetId: string): string {
+  return cacheKey(`tasks/${fleetId}`);
+}
+
+/** Only watches, unless the options say otherwise: `useTaskSync` does the fetching for all. */
+export function useHeldTasksQuery(
+  options: Omit<UseQueryOptions<HeldTasks>, "queryKey"> = {},
+): UseQueryResult<HeldTasks> {
+  const backend = useBackend();
+  const { storage } = useServices();
+  const savedKey = savedTasksKey(useMe().fleet.id);
+  return useQuery({
+    queryKey: HELD_TASKS_KEY,
+    queryFn: async ({ client }) => {
+      const held = (): HeldTasks | undefined => client.getQueryData(HELD_TASKS_KEY);
+      if (!held())
+        client.setQueryData(HELD_TASKS_KEY, await readSaved(storage, savedKey, heldTasksSchema));
+      const params = { since: held()?.cursor };
+      const feed = await backend({ path: "/tasks/feed", params, reply: taskFeedSchema });
+      return applyTaskFeed(held(), feed);
+    },
+    structuralSharing: false,
+    enabled: false,
+    retry: false,
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}
+
+export function useWithQueue(tasks: readonly Task[] | undefined): ShownTask[] {
+  const entries = useQueueState((state) => state.entries);
+  return useMemo(() => withQueue(tasks ?? [], entries), [tasks, entries]);
+}
+
+/** Every task of the fleet that is open or in progress, with or without a network. */
+export function useActiveTasks(): ShownTask[] {
+  return useWithQueue(useHeldTasksQuery().data?.items).filter(isActive);
+}
+
+/** Shows the reply to a write without waiting for the next poll. */
+export function holdTask(client: QueryClient, task: Task): void {
+  client.setQueryData<HeldTasks>(HELD_TASKS_KEY, (held) => held && withTasks(held, [task]));
+}
+
+export function refreshTasks(client: QueryClient): Promise<void> {
+  return client.invalidateQueries({ queryKey: HELD_TASKS_KEY });
+}

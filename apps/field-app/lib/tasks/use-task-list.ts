@@ -1,0 +1,117 @@
+import { pagedSchema, type Paged } from "@kerbhound/domain/primitives";
+import { taskSchema, type Task } from "@kerbhound/domain/task";
+import { latestTasks } from "@kerbhound/domain/task-feed";
+import { matchesTask, type TaskFilters } from "@kerbhound/domain/task-filters";
+import { ACTIVE_STATUSES, isActive } from "@kerbhound/domain/task-rules";
+import { readTaskSearch } from "@kerbhound/domain/task-search";
+import { useIsFocused } from "expo-router";
+import { useEffect, useMemo, useState } from "react";
+
+import { usePagedRead, type PagedRead } from "../backend/use-read";
+import { findVehicle } from "../fleet/find-vehicle";
+import { useLiveFleet } from "../fleet/use-live-fleet";
+import { useMyPosition, usePositionStore } from "../location/my-position";
+import { placeOfTask, type ShownTask } from "./shown-task";
+import { useWithQueue } from "./use-held-tasks";
+
+export type TaskChips = Omit<TaskFilters, "near" | "search"> & { nearMe: boolean };
+
+export const NO_CHIPS: TaskChips = {
+  status: [],
+  type: [],
+  priority: [],
+  assigneeId: [],
+  nearMe: false,
+};
+
+export function isAnyChipOn({ nearMe, ...lists }: TaskChips): boolean {
+  return nearMe || Object.values(lists).some((chosen) => chosen.length > 0);
+}
+
+const TYPING_PAUSE_MS = 300;
+const taskPageSchema = pagedSchema(taskSchema);
+
+/** Ended tasks that are too old for the phone to hold, when the status chip asks for them. */
+function useOlderTasks(chips: TaskChips, text: string): PagedRead<Paged<Task>> {
+  const [q, setQ] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  // The position is taken once a question, or every step would start the pages again.
+  const params = useMemo(() => {
+    const from = chips.nearMe ? usePositionStore.getState().position : null;
+    return {
+      q,
+      status: chips.status.filter((status) => !isActive({ status })).join(),
+      type: chips.type.join(),
+      priority: chips.priority.join(),
+      assigneeId: chips.assigneeId.join(),
+      near: from && `${from.lat},${from.lng}`,
+    };
+  }, [chips, q]);
+  return usePagedRead(
+    { path: "/tasks", params, reply: taskPageSchema },
+    { enabled: !!params.status },
+  );
+}
+
+/** Until `occasion` changes, a listed task keeps its row whatever becomes of it, and new ones go last. */
+function useSteadyRows(all: ShownTask[], matches: ShownTask[], occasion: string): ShownTask[] {
+  const [listed, setListed] = useState({ occasion, ids: new Set<string>() });
+  const kept = listed.occasion === occasion ? listed.ids : [];
+  const ids = new Set([...kept, ...matches.map(({ id }) => id)]);
+  if (listed.occasion !== occasion || ids.size > listed.ids.size) setListed({ occasion, ids });
+  const byId = new Map(all.map((task) => [task.id, task]));
+  return [...ids].flatMap((id) => byId.get(id) ?? []);
+}
+
+interface TaskList {
+  rows: ShownTask[];
+  /** Active tasks that the search finds and the chips hide. */
+  hiddenCount: number;
+  older: PagedRead<Paged<Task>>;
+  /** Given while the rows differ from what a fresh look would list. */
+  refresh: (() => void) | undefined;
+}
+
+export function useTaskList(held: readonly Task[], chips: TaskChips, text: string): TaskList {
+  const older = useOlderTasks(chips, text);
+  const pages = older.data?.pages;
+  const all = useWithQueue(
+    useMemo(
+      () => (pages ? latestTasks([...held, ...pages.flatMap(({ items }) => items)]) : held),
+      [held, pages],
+    ),
+  );
+
+  const fleet = useLiveFleet();
+  const vehicles = fleet?.vehicles;
+  const search = useMemo(
+    () => (text ? readTaskSearch(text, vehicles ?? []) : null),
+    [text, vehicles],
+  );
+  const myPosition = useMyPosition();
+  const passing = ({ nearMe, ...lists }: TaskChips): ShownTask[] => {
+    const filters = { ...lists, search, near: nearMe ? myPosition : null };
+    // With no status chosen the list is of work in hand, which includes what is still to be sent.
+    const inHand = lists.status.length > 0 ? filters : { ...filters, status: ACTIVE_STATUSES };
+    return all.filter((task) => {
+      const place = placeOfTask(task, findVehicle(fleet, task.vehicleIds[0]!));
+      return matchesTask(task, task.waiting ? filters : inHand, place);
+    });
+  };
+  const matches = passing(chips);
+  const matching = new Set(matches);
+
+  const [refreshes, setRefreshes] = useState(0);
+  const occasion = JSON.stringify([chips, text, useIsFocused(), refreshes, !myPosition]);
+  const rows = useSteadyRows(all, matches, occasion);
+  const isCurrent = rows.every((task, place) => task === matches[place]);
+  return {
+    rows,
+    hiddenCount: search ? passing(NO_CHIPS).filter((task) => !matching.has(task)).length : 0,
+    older,
+    refresh: isCurrent ? undefined : () => setRefreshes(refreshes + 1),
+  };
+}
