@@ -24,14 +24,11 @@ const noInsights = (
 export function InsightFeedScreen(): ReactNode {
   const [kind, setKind] = useState<InsightKind>();
   const feed = useInsightFeed(kind);
-  const firstPage = feed.data?.pages[0];
-  // Every page has the totals, so the last one serves while another kind loads.
-  const [totals, setTotals] = useState(firstPage);
-  if (firstPage && firstPage !== totals) setTotals(firstPage);
-  // One kind's newest says nothing of what was seen of the others.
+  const { firstPage } = feed;
+  // While one kind is chosen, the others have not been seen.
   const seenMark = useFeedVisit(kind ? undefined : firstPage?.items[0]?.createdAt);
   const newCount = useCountRaisedAfter(seenMark);
-  const analysedAge = useAge(totals?.analysedAt);
+  const analysedAge = useAge(firstPage?.analysedAt);
   const analysed = newCount > 0 ? "analysed" : "Analysed";
 
   return (
@@ -43,8 +40,8 @@ export function InsightFeedScreen(): ReactNode {
           : "Where the fleet needs you"
       }
     >
-      {totals && <KindChips counts={totals.counts} chosen={kind} onChoose={setKind} />}
-      <Toolbar>{firstPage && <RefreshFailure query={feed} />}</Toolbar>
+      {firstPage && <KindChips counts={firstPage.counts} chosen={kind} onChoose={setKind} />}
+      <Toolbar>{feed.insights && <RefreshFailure query={feed.query} />}</Toolbar>
       <InsightList
         key={kind}
         feed={feed}

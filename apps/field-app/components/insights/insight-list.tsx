@@ -1,8 +1,8 @@
-import type { Insight, InsightPage } from "@kerbhound/domain/insight";
+import type { Insight } from "@kerbhound/domain/insight";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { PagedRead } from "../../lib/backend/use-read";
+import type { InsightFeed } from "../../lib/insights/use-insights";
 import { isPastMark, type SeenMark } from "../../lib/insights/use-seen-mark";
 import { NotLoaded } from "../ui/loaded";
 import { LongList } from "../ui/long-list";
@@ -10,15 +10,14 @@ import { DismissDialog } from "./dismiss-dialog";
 import { InsightCard } from "./insight-card";
 
 interface Props {
-  feed: PagedRead<InsightPage>;
+  feed: InsightFeed;
   seenMark: SeenMark;
   empty: ReactNode;
 }
 
-export function InsightList({ feed, seenMark, empty }: Props): ReactNode {
+export function InsightList({ feed: { insights, query }, seenMark, empty }: Props): ReactNode {
   const [dismissing, setDismissing] = useState<Insight>();
   const [scrolled, setScrolled] = useState(false);
-  const insights = feed.data?.pages.flatMap(({ items }) => items);
   return (
     <>
       <LongList
@@ -35,10 +34,10 @@ export function InsightList({ feed, seenMark, empty }: Props): ReactNode {
         // Findings that come or go further up must not move the card that is being read.
         maintainVisibleContentPosition={{ disabled: !scrolled }}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-        onEndReached={() => feed.hasNextPage && void feed.fetchNextPage()}
+        onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
         ListHeaderComponent={
           <View style={styles.header}>
-            {insights ? insights.length === 0 && empty : <NotLoaded query={feed} />}
+            {insights ? insights.length === 0 && empty : <NotLoaded query={query} />}
           </View>
         }
       />

@@ -48,11 +48,16 @@ export function InsightMapCard({ id, fleet }: { id: string; fleet: LiveFleet }):
   const query = useInsight(id);
   const insight = query.data;
   const supervisor = useIsSupervisor();
+  const offline = useOffline();
   useInsightSpotlight(insight, fleet);
   if (!insight) return <AwaitedInsight query={query} />;
 
   const open = insight.closedAt === null;
-  const action = { label: "Create task", onPress: () => openTaskEditor(taskForInsight(insight)) };
+  const action = {
+    label: "Create task",
+    disabled: offline,
+    onPress: () => openTaskEditor(taskForInsight(insight)),
+  };
   return (
     <SpotlightCard
       lead={<InsightByline insight={insight} />}

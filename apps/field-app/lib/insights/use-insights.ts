@@ -22,11 +22,33 @@ export function refreshInsights(client: QueryClient): Promise<void> {
   return client.invalidateQueries({ queryKey: pathKey("/insights") });
 }
 
-export function useInsightFeed(kind: InsightKind | undefined): PagedRead<InsightPage> {
+function useInsightPages(kind: InsightKind | undefined): PagedRead<InsightPage> {
   return usePagedRead(
     { path: "/insights", params: { kind }, reply: insightPageSchema },
     { refetchInterval: REFRESH_MS },
   );
+}
+
+export interface InsightFeed {
+  /** Undefined until there is something to show. */
+  insights: Insight[] | undefined;
+  query: PagedRead<InsightPage>;
+  /** Of all kinds, whichever is chosen. */
+  firstPage: InsightPage | undefined;
+}
+
+/** A kind is first picked out of the whole feed, so that its chip answers at once, and offline. */
+export function useInsightFeed(kind: InsightKind | undefined): InsightFeed {
+  const whole = useInsightPages(undefined);
+  const query = useInsightPages(whole.hasNextPage ? kind : undefined);
+  const insights = (query.data ?? whole.data)?.pages
+    .flatMap(({ items }) => items)
+    .filter((insight) => !kind || insight.kind === kind);
+  return {
+    insights: query.data || insights?.length ? insights : undefined,
+    query,
+    firstPage: whole.data?.pages[0],
+  };
 }
 
 /** Null counts every open insight. Undefined, for a time that is not known yet, counts none. */

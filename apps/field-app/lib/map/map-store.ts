@@ -23,7 +23,7 @@ interface Flight {
 export interface SpotlightCaption {
   title: string;
   note: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; disabled?: boolean };
   insightId?: never;
   asOf?: never;
 }
