@@ -44,7 +44,7 @@ test("chips filter the list, and a new task moves no row until it is refreshed",
 
   await taskFor(fleet, {}, { priority: "high" });
   await expectTitles(page, ["Collect V-0002", "Collect V-0004"]);
-  await button(page, /Refresh$/).click();
+  await button(page, "Show 1 change").click();
   await expectTitles(page, ["Collect V-0004", "Collect V-0002"]);
 });
 

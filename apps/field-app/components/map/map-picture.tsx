@@ -1,7 +1,13 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { cameraFraming, STREET_ZOOM, type Area } from "../../lib/map/camera";
+import {
+  cameraFraming,
+  STREET_ZOOM,
+  type Area,
+  type Camera,
+  type Size,
+} from "../../lib/map/camera";
 import type { MapCircle, MapMarker, MapSurfaceHandle } from "../../lib/services/map-surface";
 import { useServices } from "../../lib/services/services";
 import { RADIUS } from "../../lib/theme/metrics";
@@ -13,7 +19,7 @@ const HEIGHT = 140;
 interface Props {
   area: Area;
   maxZoom?: number;
-  markers: readonly MapMarker[];
+  markers: readonly MapMarker[] | ((view: { camera: Camera; size: Size }) => MapMarker[]);
   circles?: readonly MapCircle[];
   /** Shows the same place on the main map. */
   onPress: () => void;
@@ -51,7 +57,7 @@ export function MapPicture({
           size={size}
           initialCamera={camera}
           interactive={false}
-          markers={markers}
+          markers={typeof markers === "function" ? markers({ camera, size }) : markers}
           circles={circles}
           onCameraSettled={ignore}
           onPress={ignore}

@@ -43,10 +43,11 @@ function useAssigneeLooks(): Facet["looks"] {
 
 interface Props {
   chips: TaskChips;
+  countWith: (chips: TaskChips) => number | undefined;
   onChange: (chips: TaskChips) => void;
 }
 
-export function TaskChipRow({ chips, onChange }: Props): ReactNode {
+export function TaskChipRow({ chips, countWith, onChange }: Props): ReactNode {
   const myId = useMe().operator.id;
   const granted = useLocationGranted();
   const facets: Facet[] = [
@@ -111,6 +112,7 @@ export function TaskChipRow({ chips, onChange }: Props): ReactNode {
               <OptionRow
                 key={value}
                 {...look}
+                count={countWith({ ...chips, [open.name]: [value] })}
                 chosen={chosenOf(open).includes(value)}
                 onPress={() => onChange({ ...chips, [open.name]: toggled(chosenOf(open), value) })}
               />

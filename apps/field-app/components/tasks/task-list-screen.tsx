@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 
 import { useOffline } from "../../lib/backend/connection-store";
 import { useTicking } from "../../lib/backend/server-clock";
+import type { PagedRead } from "../../lib/backend/use-read";
 import { dotted, formatCount } from "../../lib/format/quantities";
 import { useIsSupervisor } from "../../lib/session/use-me";
 import { openTaskEditor } from "../../lib/tasks/open-task";
@@ -15,11 +16,12 @@ import { useActiveTasks, useHeldTasksQuery } from "../../lib/tasks/use-held-task
 import { useMyActiveTasks } from "../../lib/tasks/use-open-task-count";
 import { NO_CHIPS, useTaskList } from "../../lib/tasks/use-task-list";
 import { Button } from "../ui/button";
+import { ChangesButton } from "../ui/changes-button";
 import { Column } from "../ui/layout";
 import { NotLoaded, RefreshFailure, type Loadable } from "../ui/loaded";
 import { LongList } from "../ui/long-list";
 import { Notice } from "../ui/notice";
-import { BottomBar, ScrollBody, TabScreen, Toolbar } from "../ui/screen";
+import { ScrollBody, TabScreen, Toolbar } from "../ui/screen";
 import { SearchBox } from "../ui/search-box";
 import { Skeleton } from "../ui/skeleton";
 import { SquareButton } from "../ui/square-button";
@@ -40,12 +42,31 @@ function useWorkload(): string {
   );
 }
 
+/** Its children show once nothing more is awaited from the server. */
+function ListEnd({
+  older,
+  children,
+}: {
+  older: PagedRead<unknown>;
+  children: ReactNode;
+}): ReactNode {
+  if (useOffline() && older.isEnabled)
+    return <Notice tone="neutral" message="Older finished tasks need a connection." />;
+  if (older.isLoading || older.isFetchingNextPage) return <Skeleton rows={2} />;
+  if (older.error) return <RefreshFailure query={older} />;
+  if (!older.hasNextPage) return children;
+  return <Button label="Show older" onPress={() => void older.fetchNextPage()} />;
+}
+
 function TaskList({ held, query }: { held: readonly Task[]; query: Loadable<unknown> }): ReactNode {
   const [typed, setTyped] = useState("");
   const [chips, setChips] = useState(NO_CHIPS);
   const text = useDeferredValue(typed.trim());
-  const { rows, hiddenCount, older, refresh } = useTaskList(held, chips, text);
-  const offline = useOffline();
+  const { rows, hiddenCount, older, countWith, changedCount, refresh } = useTaskList(
+    held,
+    chips,
+    text,
+  );
   const list = useRef<FlashListRef<ShownTask>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [chips, text]);
 
@@ -55,7 +76,7 @@ function TaskList({ held, query }: { held: readonly Task[]; query: Loadable<unkn
         <SearchBox placeholder="Search code or title" value={typed} onChangeText={setTyped} />
       </Toolbar>
       <Toolbar edgeToEdge>
-        <TaskChipRow chips={chips} onChange={setChips} />
+        <TaskChipRow chips={chips} countWith={countWith} onChange={setChips} />
       </Toolbar>
       <LongList
         ref={list}
@@ -63,6 +84,8 @@ function TaskList({ held, query }: { held: readonly Task[]; query: Loadable<unkn
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TaskCard task={item} />}
         onEndReached={() => older.hasNextPage && void older.fetchNextPage({ cancelRefetch: false })}
+        refreshing={false}
+        onRefresh={refresh}
         ListHeaderComponent={
           <Column gap={8} style={styles.notices}>
             <RefreshFailure query={query} />
@@ -78,34 +101,19 @@ function TaskList({ held, query }: { held: readonly Task[]; query: Loadable<unkn
           </Column>
         }
         ListFooterComponent={
-          older.isEnabled && offline ? (
-            <Notice tone="neutral" message="Older finished tasks need a connection." />
-          ) : older.isLoading || older.isFetchingNextPage ? (
-            <Skeleton rows={2} />
-          ) : older.error ? (
-            <RefreshFailure query={older} />
-          ) : rows.length === 0 ? (
-            <NoTasks
-              fleetHasTasks={held.length > 0}
-              searching={!!text}
-              chips={chips}
-              onChips={setChips}
-            />
-          ) : older.hasNextPage ? (
-            <Button label="Show older" onPress={() => void older.fetchNextPage()} />
-          ) : null
+          <ListEnd older={older}>
+            {rows.length === 0 && (
+              <NoTasks
+                fleetHasTasks={held.length > 0}
+                searching={!!text}
+                chips={chips}
+                onChips={setChips}
+              />
+            )}
+          </ListEnd>
         }
       />
-      {refresh && (
-        <BottomBar>
-          <Button
-            label="Tasks have changed. Refresh"
-            icon="refresh-outline"
-            grow
-            onPress={refresh}
-          />
-        </BottomBar>
-      )}
+      <ChangesButton count={changedCount} onPress={refresh} />
     </>
   );
 }

@@ -6,15 +6,14 @@ import type { ReactNode } from "react";
 import { useOffline } from "../../lib/backend/connection-store";
 import { countOf } from "../../lib/format/quantities";
 import { areaAround, toWorld } from "../../lib/map/camera";
+import { createClusterer } from "../../lib/map/clusters";
 import { showOnMap } from "../../lib/map/show-on-map";
 import { useMe } from "../../lib/session/use-me";
 import { openTask } from "../../lib/tasks/open-task";
 import { usePalette } from "../../lib/theme/themed-styles";
 import { MapPicture } from "../map/map-picture";
-import { pinMarker } from "../map/vehicle-markers";
+import { clusterMarker, pinMarker } from "../map/vehicle-markers";
 
-/** More would only cover one another in so small a picture. */
-const MOST_PINS = 12;
 const PLACE_RADIUS_M = 60;
 
 interface Props {
@@ -37,14 +36,20 @@ export function TaskMap({ task, place, vehicles }: Props): ReactNode {
     ...(zone && { zone }),
     action: { label: "Open task", onPress: () => openTask(task) },
   };
+  const show = (): void => showOnMap(area, spotlight);
   return (
     <MapPicture
       area={area}
-      markers={placed
-        .slice(0, MOST_PINS)
-        .map((one) => pinMarker(one, context, placed.length === 1))}
+      markers={(view) =>
+        placed.length === 1
+          ? [pinMarker(placed[0]!, context, true)]
+          : createClusterer()({ ...view, ...context, vehicles: placed }).map((cluster) => ({
+              ...clusterMarker(cluster, context),
+              onPress: show,
+            }))
+      }
       circles={zone ? [{ id: task.id, ...zone, stroke: brand, fill: `${brand}22` }] : []}
-      onPress={() => showOnMap(area, spotlight)}
+      onPress={show}
     />
   );
 }

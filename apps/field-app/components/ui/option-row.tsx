@@ -19,7 +19,7 @@ interface Props {
   note?: string | undefined;
   icon?: IconName | undefined;
   tone?: Tone | undefined;
-  count?: number;
+  count?: number | undefined;
 }
 
 export function OptionRow({

@@ -3,18 +3,16 @@ import type { VehicleSort } from "@kerbhound/domain/vehicle-order";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useFilterStore } from "../../lib/filters/filter-store";
 import { useSteadyOrder } from "../../lib/filters/use-steady-order";
 import { findVehicle } from "../../lib/fleet/find-vehicle";
-import { countOf } from "../../lib/format/quantities";
 import { useMyPosition } from "../../lib/location/my-position";
-import { FLOATING, RADIUS } from "../../lib/theme/metrics";
 import { SelectAllButton } from "../selection/select-all-button";
 import { SelectableRow } from "../selection/selectable-row";
-import { Button } from "../ui/button";
 import { CardSlice } from "../ui/card";
+import { ChangesButton } from "../ui/changes-button";
 import { Column, Row } from "../ui/layout";
 import { LongList } from "../ui/long-list";
 import { Toolbar } from "../ui/screen";
@@ -95,26 +93,11 @@ export function VehicleRows({ fleet, matches, question, ranked, header, empty }:
         refreshing={false}
         onRefresh={refresh}
       />
-      {changedCount > 0 && (
-        <View style={styles.refresh}>
-          <Button
-            label={`Show ${countOf(changedCount, "change")}`}
-            icon="refresh-outline"
-            onPress={refresh}
-          />
-        </View>
-      )}
+      <ChangesButton count={changedCount} onPress={refresh} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   links: { marginHorizontal: -8, marginTop: -4 },
-  refresh: {
-    ...FLOATING,
-    position: "absolute",
-    bottom: 12,
-    alignSelf: "center",
-    borderRadius: RADIUS.button,
-  },
 });

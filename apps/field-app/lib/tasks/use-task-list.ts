@@ -66,13 +66,21 @@ function useSteadyRows(all: ShownTask[], matches: ShownTask[], occasion: string)
   return [...ids].flatMap((id) => byId.get(id) ?? []);
 }
 
+function countMisplaced(rows: Task[], places: ReadonlyMap<Task, number>): number {
+  const staying = rows.flatMap((task) => places.get(task) ?? []);
+  return rows.length - staying.filter((place, at) => place > (staying[at - 1] ?? -1)).length;
+}
+
 interface TaskList {
   rows: ShownTask[];
   /** Active tasks that the search finds and the chips hide. */
   hiddenCount: number;
   older: PagedRead<Paged<Task>>;
-  /** Given while the rows differ from what a fresh look would list. */
-  refresh: (() => void) | undefined;
+  /** How many tasks other chips would list. Undefined where only the server could say. */
+  countWith: (chips: TaskChips) => number | undefined;
+  /** Rows that a refresh would move or take away. */
+  changedCount: number;
+  refresh: () => void;
 }
 
 export function useTaskList(held: readonly Task[], chips: TaskChips, text: string): TaskList {
@@ -102,16 +110,18 @@ export function useTaskList(held: readonly Task[], chips: TaskChips, text: strin
     });
   };
   const matches = passing(chips);
-  const matching = new Set(matches);
+  const places = new Map(matches.map((task, place) => [task, place]));
 
   const [refreshes, setRefreshes] = useState(0);
   const occasion = JSON.stringify([chips, text, useIsFocused(), refreshes, !myPosition]);
   const rows = useSteadyRows(all, matches, occasion);
-  const isCurrent = rows.every((task, place) => task === matches[place]);
   return {
     rows,
-    hiddenCount: search ? passing(NO_CHIPS).filter((task) => !matching.has(task)).length : 0,
+    hiddenCount: search ? passing(NO_CHIPS).filter((task) => !places.has(task)).length : 0,
     older,
-    refresh: isCurrent ? undefined : () => setRefreshes(refreshes + 1),
+    countWith: (other) =>
+      other.status.every((status) => isActive({ status })) ? passing(other).length : undefined,
+    changedCount: countMisplaced(rows, places),
+    refresh: () => setRefreshes(refreshes + 1),
   };
 }
