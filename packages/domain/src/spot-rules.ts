@@ -36,16 +36,19 @@ export function isInSpot(spot: SpotCircle, fix: MaybePlaced): boolean {
   return isPlaced(fix) && metresOutside(spot, fix) === 0;
 }
 
+type Parked = MaybePlaced & { spotId: string | null };
+
+export function isPresent(spot: Spot, vehicle: Parked): boolean {
+  return vehicle.spotId === spot.id && isInSpot(spot, vehicle);
+}
+
 export function freeSlots({ capacity, inUseCount }: Spot): number {
   return Math.max(0, capacity - inUseCount);
 }
 
 /** How many of these unheld vehicles the spot has no room for. One present in it has its slot. */
-export function slotsShort(
-  spot: Spot,
-  vehicles: readonly (MaybePlaced & { spotId: string | null })[],
-): number {
-  const newcomers = vehicles.filter((one) => one.spotId !== spot.id || !isInSpot(spot, one));
+export function slotsShort(spot: Spot, vehicles: readonly Parked[]): number {
+  const newcomers = vehicles.filter((vehicle) => !isPresent(spot, vehicle));
   return Math.max(0, spot.inUseCount + newcomers.length - spot.capacity);
 }
 

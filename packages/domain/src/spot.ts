@@ -11,7 +11,7 @@ function wholeNumberIn({ min, max }: { min: number; max: number }): z.ZodInt {
   return z.int(`Must be a whole number from ${min} to ${max}`).min(min).max(max);
 }
 
-const spotFieldsSchema = z.strictObject({
+export const spotFieldsSchema = z.strictObject({
   name: textSchema(1, 80),
   lat: latitudeSchema,
   lng: longitudeSchema,

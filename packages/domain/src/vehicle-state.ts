@@ -18,6 +18,10 @@ export function isOffline(
   return lastSeenMs === null || nowMs - lastSeenMs > offlineAfterMin * MINUTE_MS;
 }
 
+export function isHeld(heldUntilMs: number | null, nowMs: number): boolean {
+  return heldUntilMs !== null && heldUntilMs > nowMs;
+}
+
 export function deriveState(
   facts: StateFacts,
   nowMs: number,
@@ -26,7 +30,7 @@ export function deriveState(
   if (isOffline(facts.lastSeenMs, nowMs, offlineAfterMin)) return "offline";
   if (facts.inTrip) return "in_trip";
   if (facts.alarmOn) return "alarm";
-  return facts.heldUntilMs !== null && facts.heldUntilMs > nowMs ? "reserved" : "available";
+  return isHeld(facts.heldUntilMs, nowMs) ? "reserved" : "available";
 }
 
 export function isLowBattery(batteryPct: number | null, batteryLowPct: number): boolean {

@@ -7,13 +7,15 @@ import { RADIUS } from "../../lib/theme/metrics";
 import type { Tone } from "../../lib/theme/palette";
 import { usePalette } from "../../lib/theme/themed-styles";
 import { Icon } from "./icon";
-import { Row } from "./layout";
+import { Column, Row } from "./layout";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 interface Props {
   tone: Tone;
   message: string;
+  /** A lighter line under the message. */
+  note?: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void } | undefined;
 }
@@ -21,6 +23,7 @@ interface Props {
 export function Notice({
   tone,
   message,
+  note,
   icon = tone === "danger" ? "alert-circle" : "information-circle",
   action,
 }: Props): ReactNode {
@@ -30,9 +33,16 @@ export function Notice({
       style={[styles.notice, { backgroundColor: usePalette().wash[tone] }]}
     >
       <Icon name={icon} size={18} ink={tone} />
-      <Text kind="labelStrong" ink={tone} style={styles.message}>
-        {message}
-      </Text>
+      <Column style={styles.message}>
+        <Text kind="labelStrong" ink={tone}>
+          {message}
+        </Text>
+        {!!note && (
+          <Text kind="label" ink={tone}>
+            {note}
+          </Text>
+        )}
+      </Column>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <Text kind="labelStrong" ink={tone} style={styles.link}>

@@ -7,3 +7,8 @@ export function openSpot(id: string, { reserve }: { reserve?: readonly string[] 
     params: { id, ...(reserve && { reserve: reserve.join() }) },
   });
 }
+
+/** Without an id, for a new spot. */
+export function openSpotEditor(id?: string): void {
+  router.navigate(id ? `/spots/${id}/edit` : "/spots/new");
+}

@@ -1,0 +1,51 @@
+import type { Reservation } from "@kerbhound/domain/reservation";
+import { mayCancelHold } from "@kerbhound/domain/spot-rules";
+import { useState, type ReactNode } from "react";
+
+import { useOffline } from "../../lib/backend/connection-store";
+import { useMe } from "../../lib/session/use-me";
+import { useCancelHold } from "../../lib/spots/use-reservations";
+import { FailureNotice } from "../ui/notice";
+import { QuestionDialog } from "../ui/question-dialog";
+import { SquareButton } from "../ui/square-button";
+
+function CancelDialog({ hold, onClose }: { hold: Reservation; onClose: () => void }): ReactNode {
+  const cancelling = useCancelHold(hold);
+  const holder = hold.operatorId === useMe().operator.id ? "You" : hold.operatorName;
+  const cancel = (): void => cancelling.mutate(undefined, { onSuccess: onClose });
+  return (
+    <QuestionDialog
+      title={`Cancel the reservation for ${hold.vehicleCode}?`}
+      message={`${holder} reserved this slot. Once it is free, anyone can take it.`}
+      confirm={{
+        label: "Cancel reservation",
+        kind: "danger",
+        disabled: useOffline(),
+        busy: cancelling.isPending,
+        onPress: cancel,
+      }}
+      cancelLabel="Keep it"
+      onCancel={onClose}
+    >
+      <FailureNotice error={cancelling.error} onRetry={cancel} />
+    </QuestionDialog>
+  );
+}
+
+export function CancelHoldButton({ hold }: { hold: Reservation }): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const offline = useOffline();
+  if (!mayCancelHold(useMe().operator, hold)) return null;
+  return (
+    <>
+      <SquareButton
+        name={`Cancel the reservation for ${hold.vehicleCode}`}
+        icon="close-outline"
+        kind="bare"
+        disabled={offline}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <CancelDialog hold={hold} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Spot } from "@kerbhound/domain/spot";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
+
+import { useMyPosition } from "../../lib/location/my-position";
+import {
+  areaAround,
+  cameraFraming,
+  STREET_ZOOM,
+  toWorld,
+  type Camera,
+  type Size,
+} from "../../lib/map/camera";
+import type { MapSurfaceHandle } from "../../lib/services/map-surface";
+import { useServices } from "../../lib/services/services";
+import { userMarker } from "../map/user-marker";
+import { SquareButton } from "../ui/square-button";
+import { PaneTools } from "./map-pane";
+import { useSpotShapes } from "./use-spot-layer";
+
+const MOST_LABELS = 60;
+const NEIGHBOURHOOD_ZOOM = 15.5;
+
+interface Props {
+  /** At least one. */
+  spots: readonly Spot[];
+  /** A change frames the spots again. */
+  question: string;
+  size: Size;
+}
+
+/** The spots alone, at any zoom. */
+export function SpotsMap({ spots, question, size }: Props): ReactNode {
+  const { MapSurface } = useServices();
+  const surface = useRef<MapSurfaceHandle>(null);
+  const myPosition = useMyPosition();
+  const framing = (): Camera => cameraFraming(areaAround(spots.map(toWorld)), size, STREET_ZOOM);
+  const [initialCamera] = useState(framing);
+  const [camera, setCamera] = useState(initialCamera);
+  const { markers, circles } = useSpotShapes(spots, {
+    camera,
+    size,
+    taken: [],
+    mostLabels: MOST_LABELS,
+  });
+  const showAll = (): void => surface.current?.moveTo(framing());
+  const onAsked = useEffectEvent(showAll);
+  useEffect(() => onAsked(), [question]);
+
+  return (
+    <>
+      <MapSurface
+        ref={surface}
+        size={size}
+        initialCamera={initialCamera}
+        interactive
+        markers={myPosition ? [...markers, userMarker(myPosition)] : markers}
+        circles={circles}
+        onCameraSettled={setCamera}
+        onPress={Keyboard.dismiss}
+        onLongPress={Keyboard.dismiss}
+      />
+      <PaneTools>
+        <SquareButton
+          name="Show all spots"
+          icon="expand-outline"
+          kind="floating"
+          onPress={showAll}
+        />
+        {myPosition && (
+          <SquareButton
+            name="Go to my position"
+            icon="locate-outline"
+            kind="floating"
+            onPress={() => surface.current?.moveTo({ ...myPosition, zoom: NEIGHBOURHOOD_ZOOM })}
+          />
+        )}
+      </PaneTools>
+    </>
+  );
+}
