@@ -5,14 +5,14 @@ import { useDismissInsight } from "../../lib/insights/use-insights";
 import { FailureNotice } from "../ui/notice";
 import { QuestionDialog } from "../ui/question-dialog";
 
-export function DismissDialog({
-  insight,
-  onClose,
-}: {
+interface Props {
   insight: Insight;
-  onClose: () => void;
-}): ReactNode {
-  const dismiss = useDismissInsight(onClose);
+  onDismissed: () => void;
+  onCancel: () => void;
+}
+
+export function DismissDialog({ insight, onDismissed, onCancel }: Props): ReactNode {
+  const dismiss = useDismissInsight(onDismissed);
   return (
     <QuestionDialog
       title="Dismiss this insight?"
@@ -23,7 +23,7 @@ export function DismissDialog({
         onPress: () => dismiss.mutate(insight),
       }}
       cancelLabel="Keep it"
-      onCancel={onClose}
+      onCancel={onCancel}
     >
       <FailureNotice error={dismiss.error} />
     </QuestionDialog>
