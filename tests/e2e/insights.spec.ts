@@ -1,0 +1,122 @@
+import { analyse, expectOnMap, provoke } from "./support/findings.ts";
+import { expect, test } from "./support/fixtures.ts";
+import { button, heading, pin, question, radio, region, shown, tab } from "./support/screen.ts";
+
+const card = (page, name?: string) => page.getByRole("article", { name });
+
+test("the feed starts empty, counts what is new since the last visit, and filters by kind", async ({
+  page,
+  fleet,
+  signIn,
+  stack,
+}) => {
+  await signIn(fleet.operator, "/insights");
+  await expect(heading(page, "No insights yet")).toBeVisible();
+  await tab(page, "Map").tap();
+  const older = await provoke(stack, fleet, "low_battery_cluster");
+  await tab(page, /^Insights/).tap();
+  await expect(card(page, `${older.title}, new`)).toContainText(older.message);
+  await tab(page, "Map").tap();
+
+  const newer = await provoke(stack, fleet, "misparked");
+  await page.reload();
+  await tab(page, "Insights, 1").tap();
+  await expect(shown(page, /^1 new · analysed/)).toBeVisible();
+  await expect(tab(page, "Insights")).toBeVisible();
+  await expect(card(page).first()).toHaveAccessibleName(`${newer.title}, new`);
+  await expect(card(page).last()).toHaveAccessibleName(older.title);
+
+  await button(page, "Battery 1").tap();
+  await expect(heading(card(page))).toHaveText([older.title]);
+  await button(page, "Demand 0").tap();
+  await button(page, "Show all kinds").tap();
+  await expect(card(page)).toHaveCount(2);
+});
+
+test("Show on map frames the vehicles ready to select, from the feed and from a vehicle", async ({
+  page,
+  fleet,
+  signIn,
+  stack,
+}) => {
+  await fleet.addVehicles(5);
+  const insight = await provoke(stack, fleet, "low_battery_cluster");
+  await signIn(fleet.operator, "/insights");
+  await expect(button(card(page))).toHaveCount(1);
+  await button(page, "Show on map").tap();
+  await expectOnMap(page, insight);
+  await page.reload();
+  await expectOnMap(page, insight);
+  await button(page, "Select all 3").tap();
+  await button(page, "Show the whole fleet").tap();
+  await expect(shown(page, "Live · 8 vehicles")).toBeVisible();
+  await expect(shown(page, /^3 selected$/)).toBeVisible();
+  await expect(page).toHaveURL("/");
+
+  const fallen = await provoke(stack, fleet, "misparked");
+  await page.goto(`/vehicles/${fallen.vehicleIds[0]}`);
+  await button(page, /^Misparked/).tap();
+  await expectOnMap(page, fallen);
+});
+
+test("a link opens its insight, and says so if it has closed or never was", async ({
+  page,
+  fleet,
+  signIn,
+  stack,
+}) => {
+  await fleet.addVehicles(20);
+  const insight = await provoke(stack, fleet, "misparked");
+  await signIn(fleet.supervisor, `/insights/${insight.id}`);
+  await expectOnMap(page, insight);
+  await expect(button(page, "Create task")).toBeVisible();
+
+  await fleet.report(insight.vehicles[0], { tippedOver: false });
+  await analyse(stack, fleet);
+  await page.reload();
+  await expect(region(page, insight.title)).toContainText("No longer true");
+  await expect(button(page, "Create task")).toBeHidden();
+
+  await page.goto(`/insights/${fleet.id}`);
+  await expect(region(page, "No such insight")).toBeVisible();
+});
+
+test("a supervisor's dismissal empties the feed and clears the flag", async ({
+  page,
+  fleet,
+  signIn,
+  stack,
+}) => {
+  const insight = await provoke(stack, fleet, "misparked");
+  await signIn(fleet.supervisor, "/insights");
+  await button(page, "Dismiss insight").tap();
+  await button(question(page), "Dismiss for 24 hours").tap();
+  await expect(heading(page, "No insights yet")).toBeVisible();
+
+  await page.goto(`/insights/${insight.id}`);
+  await expect(region(page, insight.title)).toContainText("Dismissed by a supervisor");
+  await pin(page, insight.vehicles[0].code).tap();
+  await button(page, "Details").tap();
+  await expect(shown(page, "Not flagged")).toBeVisible();
+});
+
+test("Create task opens the editor filled in, and the task is at the insight's place", async ({
+  page,
+  fleet,
+  signIn,
+  stack,
+}) => {
+  const { title, message, lat, lng, vehicleIds } = await provoke(
+    stack,
+    fleet,
+    "low_battery_cluster",
+  );
+  await signIn(fleet.supervisor, "/insights");
+  await button(page, "Create task").tap();
+  await expect(radio(page, "Collect")).toBeChecked();
+  await button(page, "Create task").tap();
+  await expect(heading(page, "Insights")).toBeVisible();
+  expect((await fleet.supervisor.get("/tasks")).body.items).toMatchObject([
+    { type: "collect", notes: `${title}. ${message}`, lat, lng, vehicleIds },
+  ]);
+});
