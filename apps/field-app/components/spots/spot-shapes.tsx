@@ -9,9 +9,6 @@ import { TOUCH } from "../../lib/theme/metrics";
 import type { Palette, Tone } from "../../lib/theme/palette";
 import { FillLabel } from "./fill-label";
 
-/** A marker's size cannot change, so it is that of the widest label. */
-const MARKER_SIZE = { width: labelWidth("100/100"), height: TOUCH };
-
 function toneOf(active: boolean): Tone {
   return active ? "brand" : "neutral";
 }
@@ -26,10 +23,13 @@ export function spotCircle(
 
 export function labelMarker({ spot, x, y, inside }: SpotLabel): MapMarker {
   const label = `Spot ${spot.name}, ${spot.active ? "" : "inactive, "}${spot.inUseCount} of ${spot.capacity} in use`;
+  const width = labelWidth(fillOf(spot));
   return {
-    id: `spot/${spot.id}`,
+    // A marker cannot change its size, so a longer figure is a new one.
+    id: `spot/${spot.id}/${width}`,
     ...worldToPosition(x, y),
-    ...MARKER_SIZE,
+    width,
+    height: TOUCH,
     layer: MARKER_LAYERS.ground,
     look: `${inside} ${label}`,
     label,

@@ -19,10 +19,12 @@ import { PaneTools } from "./map-pane";
 import { useSpotShapes } from "./use-spot-layer";
 
 const MOST_LABELS = 60;
+const FRAMED_AT_FIRST = 8;
+const UNDER_TOOLS = { top: 0, bottom: 90 };
 const NEIGHBOURHOOD_ZOOM = 15.5;
 
 interface Props {
-  /** At least one. */
+  /** At least one, the nearest first. */
   spots: readonly Spot[];
   /** A change frames the spots again. */
   question: string;
@@ -34,8 +36,10 @@ export function SpotsMap({ spots, question, size }: Props): ReactNode {
   const { MapSurface } = useServices();
   const surface = useRef<MapSurfaceHandle>(null);
   const myPosition = useMyPosition();
-  const framing = (): Camera => cameraFraming(areaAround(spots.map(toWorld)), size, STREET_ZOOM);
-  const [initialCamera] = useState(framing);
+  const framing = (framed: readonly Spot[]): Camera =>
+    cameraFraming(areaAround(framed.map(toWorld)), size, STREET_ZOOM, UNDER_TOOLS);
+  const leading = myPosition ? spots.slice(0, FRAMED_AT_FIRST) : spots;
+  const [initialCamera] = useState(() => framing(leading));
   const [camera, setCamera] = useState(initialCamera);
   const { markers, circles } = useSpotShapes(spots, {
     camera,
@@ -43,8 +47,8 @@ export function SpotsMap({ spots, question, size }: Props): ReactNode {
     taken: [],
     mostLabels: MOST_LABELS,
   });
-  const showAll = (): void => surface.current?.moveTo(framing());
-  const onAsked = useEffectEvent(showAll);
+  const showAll = (): void => surface.current?.moveTo(framing(spots));
+  const onAsked = useEffectEvent(() => surface.current?.moveTo(framing(leading)));
   useEffect(() => onAsked(), [question]);
 
   return (

@@ -33,7 +33,7 @@ function refusalBy(spot: Spot, vehicles: LiveVehicle[]): ReservePlan["refusal"] 
   const note =
     freeSlots(spot) > 0
       ? `Only ${countOf(freeSlots(spot), "slot")} free. Pick ${short} fewer, or another spot.`
-      : `${spot.name} has no free slot. Choose another spot.`;
+      : "No slot is free. Choose another spot.";
   return { message: SPOT_FULL, note };
 }
 

@@ -10,7 +10,7 @@ import {
   type Point,
   type Size,
 } from "../map/camera";
-import { layoutZoom } from "../map/cluster-grid";
+import { TOUCH } from "../theme/metrics";
 import { fillOf } from "./spot-wording";
 
 /** In world coordinates. */
@@ -27,17 +27,19 @@ export interface SpotLabel extends Point {
 }
 
 export const LABEL_HEIGHT = 24;
-/** Further than this from its circle, a label could be taken for some other place's. */
-const LONGEST_REACH = 76;
+/** A marker is drawn smaller than its touch target, by at least this many points in all. */
+export const UNDRAWN: Size = { width: 4, height: 8 };
+// Further than these from its circle, a label could be taken for some other place's.
+const WIDEST_GAP_TO_EDGE = 14;
+const WIDEST_GAP_TO_CENTRE = 32;
 
-const DIRECTIONS = [0, 4, 2, 6, 1, 7, 3, 5].map((eighth) => (eighth * Math.PI) / 4);
-/** In points from the centre, nearest first. */
-const OFFSETS = [
-  { x: 0, y: 0, reach: 0 },
-  ...[24, 42, 58, 76, 100, 130].flatMap((reach) =>
-    DIRECTIONS.map((angle) => ({ x: reach * Math.sin(angle), y: -reach * Math.cos(angle), reach })),
-  ),
-];
+/** Where a label may go, nearest first. Each is the gap, in points, from the centre to its side. */
+const GAPS: Point[] = [4, 14, 24, 32, 44, 60, 80, 110].flatMap((gap) =>
+  [0, 4, 2, 6, 1, 7, 3, 5].map((eighth) => ({
+    x: Math.trunc(gap * Math.sin((eighth * Math.PI) / 4)),
+    y: Math.trunc(-gap * Math.cos((eighth * Math.PI) / 4)),
+  })),
+);
 
 /** Its flag and padding, then a monospaced figure. */
 export function labelWidth(text: string): number {
@@ -69,42 +71,61 @@ export function shapesInView(
 
 type Box = Point & Size;
 
-function overlaps(box: Box, x: number, y: number, width: number, height: number): boolean {
+function overlap(one: Box, other: Box): boolean {
   return (
-    2 * Math.abs(box.x - x) < box.width + width && 2 * Math.abs(box.y - y) < box.height + height
+    2 * Math.abs(one.x - other.x) < one.width + other.width &&
+    2 * Math.abs(one.y - other.y) < one.height + other.height
   );
 }
 
-/**
- * Puts each label as near its spot's centre as it can go without meeting a marker or another
- * label. A spot with no such place goes without.
- */
+/** The nearest place to `centred` that is clear of all that is taken. All of it is in points. */
+function clearPlace(centred: Box, radius: number, taken: readonly Box[]): Box | undefined {
+  const { x, y, width, height } = centred;
+  const widestGap = Math.max(radius + WIDEST_GAP_TO_EDGE, WIDEST_GAP_TO_CENTRE);
+  const surroundings = { x, y, width: 2 * (widestGap + width), height: 2 * (widestGap + height) };
+  const near = taken.filter((box) => overlap(box, surroundings));
+  const isClear = (place: Box): boolean => !near.some((box) => overlap(box, place));
+  if (isClear(centred)) return centred;
+  for (const gap of GAPS) {
+    if (Math.hypot(gap.x, gap.y) > widestGap) break;
+    const place = {
+      x: x + gap.x + (Math.sign(gap.x) * width) / 2,
+      y: y + gap.y + (Math.sign(gap.y) * height) / 2,
+      width,
+      height,
+    };
+    if (isClear(place)) return place;
+  }
+  return undefined;
+}
+
+/** Keeps each label clear of the markers and of earlier labels. One with no room is left out. */
 export function placeLabels(
   shapes: readonly SpotShape[],
   zoom: number,
   markers: readonly (Position & Size)[],
 ): SpotLabel[] {
-  const scale = worldWidth(layoutZoom(zoom));
+  const scale = worldWidth(zoom);
   const taken = markers.map((marker): Box => {
     const { x, y } = toWorld(marker);
-    return { x: x * scale, y: y * scale, width: marker.width, height: marker.height };
+    const { width, height } = marker;
+    return {
+      x: x * scale,
+      y: y * scale,
+      width: width - UNDRAWN.width,
+      height: height - UNDRAWN.height,
+    };
   });
 
-  return shapes.flatMap(({ spot, ...shape }) => {
+  return shapes.flatMap((shape) => {
+    const { spot } = shape;
     const [x, y, radius] = [shape.x * scale, shape.y * scale, shape.radius * scale];
     const width = labelWidth(fillOf(spot));
-    const reach = radius + LONGEST_REACH;
-    const near = taken.filter((box) =>
-      overlaps(box, x, y, width + 2 * reach, LABEL_HEIGHT + 2 * reach),
-    );
-    const offset = OFFSETS.find(
-      (to) =>
-        to.reach <= reach &&
-        !near.some((box) => overlaps(box, x + to.x, y + to.y, width, LABEL_HEIGHT)),
-    );
-    if (!offset) return [];
-    const box = { x: x + offset.x, y: y + offset.y, width, height: LABEL_HEIGHT };
-    taken.push(box);
-    return { spot, x: box.x / scale, y: box.y / scale, inside: offset.reach + width / 3 < radius };
+    const place = clearPlace({ x, y, width, height: LABEL_HEIGHT }, radius, taken);
+    if (!place) return [];
+    // Its whole target, or a tap on the next label could open this spot.
+    taken.push({ ...place, height: TOUCH });
+    const inside = Math.hypot(place.x - x, place.y - y) + width / 3 < radius;
+    return { spot, x: place.x / scale, y: place.y / scale, inside };
   });
 }
