@@ -12,6 +12,7 @@ import {
   placeLabels,
   shapeOf,
   shapesInView,
+  spotAt,
   UNDRAWN,
 } from "../lib/spots/spot-layout";
 
@@ -96,6 +97,13 @@ test("a circle is in view while any of it is, and the nearest to the middle come
     { width: 400, height: 800 },
   );
   expect(seen.map(({ spot }) => spot.id)).toEqual([0, 220]);
+});
+
+test("a tap opens a spot from within its circle or beside a tiny one, but not from a huge one", () => {
+  const opens = (points, zoom) =>
+    spotAt([shapeOf(SPOT)], toWorld(pointsFromCentre(points, 0, zoom)), zoom) === SPOT;
+  expect([opens(32, 17), opens(20, 14)]).toEqual([true, true]);
+  expect([opens(36, 17), opens(26, 14), opens(50, 19)]).toEqual([false, false, false]);
 });
 
 test("a plan names what it leaves out, and counts only the rest against the spot's room", () => {

@@ -32,11 +32,6 @@ function settleCamera(camera: Camera): void {
   useMapStore.setState({ camera });
 }
 
-function pressGround(): void {
-  Keyboard.dismiss();
-  closePeek();
-}
-
 export const FleetMap = memo(function FleetMap({
   vehicles,
   focused,
@@ -73,6 +68,13 @@ export const FleetMap = memo(function FleetMap({
     surface.current?.moveTo({ ...framing, zoom: Math.max(framing.zoom, flight.minZoom ?? 0) });
     useMapStore.setState({ flight: null });
   }, [flight, size, cover]);
+
+  function pressGround(position: Position): void {
+    // A press that puts a card or the keyboard away is meant for nothing else.
+    if (!focused && !Keyboard.isVisible()) spots.openAt(position);
+    Keyboard.dismiss();
+    closePeek();
+  }
 
   function toggleAt(position: Position): void {
     const drawn = pinned ? [...clusters, { ...pinned, vehicles: [pinned], lowCount: 0 }] : clusters;

@@ -11,12 +11,12 @@ import { SquareButton } from "../ui/square-button";
 
 function CancelDialog({ hold, onClose }: { hold: Reservation; onClose: () => void }): ReactNode {
   const cancelling = useCancelHold(hold);
-  const holder = hold.operatorId === useMe().operator.id ? "You" : hold.operatorName;
+  const holder = hold.operatorId === useMe().operator.id ? "you" : hold.operatorName;
   const cancel = (): void => cancelling.mutate(undefined, { onSuccess: onClose });
   return (
     <QuestionDialog
-      title={`Cancel the reservation for ${hold.vehicleCode}?`}
-      message={`${holder} reserved this slot. Once it is free, anyone can take it.`}
+      title="Cancel this reservation?"
+      message={`${hold.vehicleCode} will lose the slot that ${holder} reserved for it.`}
       confirm={{
         label: "Cancel reservation",
         kind: "danger",

@@ -143,11 +143,7 @@ export function SpotEditor({ spot, values }: Props): ReactNode {
             <SwitchRow
               icon="golf-outline"
               label="Active"
-              note={
-                active.value
-                  ? "On the map, and open to reserve"
-                  : "Off the map; no new reservations"
-              }
+              note={active.value ? "Takes reservations" : "No new reservations"}
               on={active.value}
               onChange={active.onChange}
             />

@@ -1,3 +1,4 @@
+import type { Position } from "@kerbhound/domain/geo";
 import type { Spot } from "@kerbhound/domain/spot";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
@@ -41,7 +42,7 @@ export function SpotsMap({ spots, question, size }: Props): ReactNode {
   const leading = myPosition ? spots.slice(0, FRAMED_AT_FIRST) : spots;
   const [initialCamera] = useState(() => framing(leading));
   const [camera, setCamera] = useState(initialCamera);
-  const { markers, circles } = useSpotShapes(spots, {
+  const { markers, circles, openAt } = useSpotShapes(spots, {
     camera,
     size,
     taken: [],
@@ -50,6 +51,11 @@ export function SpotsMap({ spots, question, size }: Props): ReactNode {
   const showAll = (): void => surface.current?.moveTo(framing(spots));
   const onAsked = useEffectEvent(() => surface.current?.moveTo(framing(leading)));
   useEffect(() => onAsked(), [question]);
+
+  function pressGround(position: Position): void {
+    Keyboard.dismiss();
+    openAt(position);
+  }
 
   return (
     <>
@@ -61,8 +67,8 @@ export function SpotsMap({ spots, question, size }: Props): ReactNode {
         markers={myPosition ? [...markers, userMarker(myPosition)] : markers}
         circles={circles}
         onCameraSettled={setCamera}
-        onPress={Keyboard.dismiss}
-        onLongPress={Keyboard.dismiss}
+        onPress={pressGround}
+        onLongPress={pressGround}
       />
       <PaneTools>
         <SquareButton

@@ -1,12 +1,13 @@
+import type { Position } from "@kerbhound/domain/geo";
 import type { Spot } from "@kerbhound/domain/spot";
 import { useMemo } from "react";
 
 import { useMyPosition } from "../../lib/location/my-position";
-import type { Camera, Size } from "../../lib/map/camera";
+import { toWorld, type Camera, type Size } from "../../lib/map/camera";
 import { layoutZoom } from "../../lib/map/cluster-grid";
 import type { MapCircle, MapMarker } from "../../lib/services/map-surface";
 import { openSpot } from "../../lib/spots/open-spot";
-import { placeLabels, shapeOf, shapesInView } from "../../lib/spots/spot-layout";
+import { placeLabels, shapeOf, shapesInView, spotAt } from "../../lib/spots/spot-layout";
 import { useSpots } from "../../lib/spots/use-spots";
 import { usePalette } from "../../lib/theme/themed-styles";
 import { userMarker } from "../map/user-marker";
@@ -15,6 +16,8 @@ import { labelMarker, spotCircle } from "./spot-shapes";
 interface SpotLayer {
   markers: MapMarker[];
   circles: MapCircle[];
+  /** For a press on the ground: opens the spot whose circle it is in, if any. */
+  openAt: (press: Position) => void;
 }
 
 interface Scene {
@@ -56,7 +59,11 @@ export function useSpotShapes(
     ...labelMarker(label),
     onPress: () => openSpot(label.spot.id),
   }));
-  return { markers, circles };
+  function openAt(press: Position): void {
+    const spot = spotAt(inView, toWorld(press), camera.zoom);
+    if (spot) openSpot(spot.id);
+  }
+  return { markers, circles, openAt };
 }
 
 /** The active spots, under the main map's vehicles. */

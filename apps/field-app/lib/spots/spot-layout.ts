@@ -33,13 +33,17 @@ export const UNDRAWN: Size = { width: 4, height: 8 };
 const WIDEST_GAP_TO_EDGE = 14;
 const WIDEST_GAP_TO_CENTRE = 32;
 
-/** Where a label may go, nearest first. Each is the gap, in points, from the centre to its side. */
-const GAPS: Point[] = [4, 14, 24, 32, 44, 60, 80, 110].flatMap((gap) =>
-  [0, 4, 2, 6, 1, 7, 3, 5].map((eighth) => ({
-    x: Math.trunc(gap * Math.sin((eighth * Math.PI) / 4)),
-    y: Math.trunc(-gap * Math.cos((eighth * Math.PI) / 4)),
-  })),
+/** The ways that a label may move, best first: up, down, sideways, then those between. */
+const DIRECTIONS: Point[] = [0, 8, 4, 12, 1, 15, 7, 9, 3, 13, 5, 11, 2, 14, 6, 10].map(
+  (sixteenth) => {
+    const angle = (sixteenth * Math.PI) / 8;
+    return { x: Math.sin(angle), y: -Math.cos(angle) };
+  },
 );
+/** In points, from a spot's centre to the near side of its label. */
+const GAPS = [4, 14, 24, 32, 44, 60, 80, 110];
+/** A tap in a larger circle is more likely a missed pin. */
+const LARGEST_TAPPED_RADIUS = 100;
 
 /** Its flag and padding, then a monospaced figure. */
 export function labelWidth(text: string): number {
@@ -69,6 +73,18 @@ export function shapesInView(
     .sort((one, other) => fromMiddle(one) - fromMiddle(other));
 }
 
+/** The spot whose circle was pressed. A small one is given a glove's slack. */
+export function spotAt(shapes: readonly SpotShape[], press: Point, zoom: number): Spot | undefined {
+  const scale = worldWidth(zoom);
+  const pointsFrom = ({ x, y }: Point): number => Math.hypot(x - press.x, y - press.y) * scale;
+  return shapes
+    .filter((shape) => {
+      const radius = Math.max(shape.radius * scale, TOUCH / 2);
+      return radius <= LARGEST_TAPPED_RADIUS && pointsFrom(shape) <= radius;
+    })
+    .sort((one, other) => pointsFrom(one) - pointsFrom(other))[0]?.spot;
+}
+
 type Box = Point & Size;
 
 function overlap(one: Box, other: Box): boolean {
@@ -86,15 +102,17 @@ function clearPlace(centred: Box, radius: number, taken: readonly Box[]): Box | 
   const near = taken.filter((box) => overlap(box, surroundings));
   const isClear = (place: Box): boolean => !near.some((box) => overlap(box, place));
   if (isClear(centred)) return centred;
-  for (const gap of GAPS) {
-    if (Math.hypot(gap.x, gap.y) > widestGap) break;
-    const place = {
-      x: x + gap.x + (Math.sign(gap.x) * width) / 2,
-      y: y + gap.y + (Math.sign(gap.y) * height) / 2,
-      width,
-      height,
-    };
-    if (isClear(place)) return place;
+  for (const gap of GAPS.filter((points) => points <= widestGap)) {
+    for (const way of DIRECTIONS) {
+      const toOutline = 0.5 / Math.max(Math.abs(way.x), Math.abs(way.y));
+      const place = {
+        x: x + way.x * (gap + width * toOutline),
+        y: y + way.y * (gap + height * toOutline),
+        width,
+        height,
+      };
+      if (isClear(place)) return place;
+    }
   }
   return undefined;
 }

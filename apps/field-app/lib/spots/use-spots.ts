@@ -8,22 +8,45 @@ import {
   type SpotEdit,
   type SpotList,
 } from "@kerbhound/domain/spot";
-import { useQueryClient, type QueryClient, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
+import { useBackend } from "../backend/backend";
 import { isRefusal } from "../backend/call-failure";
 import { pathKey, pathTo, useRead } from "../backend/use-read";
 import { useWrite, type Write } from "../backend/use-write";
 import { POLL_MS } from "../fleet/use-fleet-polling";
+import { useServices } from "../services/services";
+import { useMe } from "../session/use-me";
+import { cacheKey, readSaved, save } from "../storage/saved-json";
 
+const SPOTS_KEY = pathKey("/spots");
 /** The list is whole at every read, and its counts change far more slowly than positions. */
 const LIST_POLL_MS = 15 * SECOND_MS;
 
-/** While not `enabled`, it only gives what was last read. */
+/** It starts from a saved copy, so spots show with no network. Unless `enabled`, it only watches. */
 export function useSpots({ enabled = true }: { enabled?: boolean } = {}): UseQueryResult<SpotList> {
-  return useRead(
-    { path: "/spots", reply: spotListSchema },
-    { enabled, refetchInterval: LIST_POLL_MS },
-  );
+  const backend = useBackend();
+  const { storage } = useServices();
+  const savedKey = cacheKey(`spots/${useMe().fleet.id}`);
+  return useQuery({
+    queryKey: SPOTS_KEY,
+    queryFn: async ({ client }) => {
+      if (!client.getQueryData(SPOTS_KEY))
+        client.setQueryData(SPOTS_KEY, await readSaved(storage, savedKey, spotListSchema));
+      const list = await backend({ path: "/spots", reply: spotListSchema });
+      save(storage, savedKey, list);
+      return list;
+    },
+    enabled,
+    refetchInterval: LIST_POLL_MS,
+    subscribed: useIsFocused(),
+  });
 }
 
 export function useSpot(id: string): UseQueryResult<SpotDetail> {
@@ -34,7 +57,7 @@ export function useSpot(id: string): UseQueryResult<SpotDetail> {
 }
 
 export function refreshSpots(client: QueryClient): Promise<void> {
-  return client.invalidateQueries({ queryKey: pathKey("/spots") });
+  return client.invalidateQueries({ queryKey: SPOTS_KEY });
 }
 
 /** Without an id, it creates a spot. */
