@@ -33,6 +33,8 @@ const services: Services = {
   location: devLocation(devChoice("location")),
   network: createNetinfoMonitor(SERVER_URL),
   push: pushChoice === "none" ? null : push,
+  // In a browser expo-linking would replace the app with the other page.
+  openLink: async (url) => window.open(url, "_blank", "noopener"),
   MapSurface: LeafletSurface,
   CodeScanner: ScriptedScanner,
 };

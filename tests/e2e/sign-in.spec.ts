@@ -73,7 +73,7 @@ test("after signing out, a shared phone shows the next fleet nothing of the last
   await fleet.addVehicle({ code: "V-0042", batteryPct: 12 });
   await signIn(fleet.operator, "/vehicles");
   await button(page, "Low battery 1").tap();
-  await button(page, "Select all 1").tap();
+  await button(page, "Select V-0042").tap();
   const stored = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
   await expect.poll(stored).toContain("V-0042");
 

@@ -7,7 +7,7 @@ import { clearFilters } from "../../lib/filters/filter-store";
 import { dotted } from "../../lib/format/quantities";
 import { useAge, useDistanceAway } from "../../lib/format/use-formats";
 import { useLocationGranted } from "../../lib/location/my-position";
-import { openDirections } from "../../lib/location/open-directions";
+import { useDirections } from "../../lib/location/use-directions";
 import { closePeek } from "../../lib/map/map-store";
 import { toggleSelected, useIsSelected } from "../../lib/selection/selection-store";
 import { openVehicle } from "../../lib/vehicles/open-vehicle";
@@ -45,6 +45,7 @@ export const PeekCard = memo(function PeekCard({
   vehicle: LiveVehicle;
   hidden: boolean;
 }): ReactNode {
+  const openDirections = useDirections();
   const selected = useIsSelected(vehicle.id);
   const granted = useLocationGranted();
   return (

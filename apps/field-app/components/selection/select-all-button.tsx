@@ -4,7 +4,11 @@ import type { ReactNode } from "react";
 
 import { formatCount } from "../../lib/format/quantities";
 import { useStoreInView } from "../../lib/navigation/use-store-in-view";
-import { toggleSelected, useSelectionStore } from "../../lib/selection/selection-store";
+import {
+  selectNearest,
+  toggleSelected,
+  useSelectionStore,
+} from "../../lib/selection/selection-store";
 import { Button, type ButtonProps } from "../ui/button";
 
 export function SelectAllButton({
@@ -14,11 +18,21 @@ export function SelectAllButton({
   const allSelected = useStoreInView(useSelectionStore, ({ ids }) =>
     vehicles.every(({ id }) => ids.has(id)),
   );
-  const label =
-    vehicles.length > MAX_JOB_VEHICLES
-      ? `Select nearest ${MAX_JOB_VEHICLES}`
-      : `Select all ${formatCount(vehicles.length)}`;
-  if (vehicles.length === 0) return null;
+  const anySelected = useStoreInView(useSelectionStore, ({ ids }) => ids.size > 0);
+  const [first, second] = vehicles;
+  if (!first) return null;
+
+  const tooMany = vehicles.length > MAX_JOB_VEHICLES;
+  // With nothing selected, the label is the whole offer. Otherwise a dialog says how many still fit.
+  if (tooMany && !anySelected)
+    return (
+      <Button
+        label={`Select nearest ${MAX_JOB_VEHICLES}`}
+        {...button}
+        onPress={() => selectNearest(vehicles)}
+      />
+    );
+  const label = second ? `Select all ${formatCount(vehicles.length)}` : `Select ${first.code}`;
   return (
     <Button
       label={allSelected ? "Select none" : label}

@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from "react";
 
 import { useOffline } from "../../lib/backend/connection-store";
-import { useSignOut } from "../../lib/session/use-sign-in";
+import { useServices } from "../../lib/services/services";
+import { signOut } from "../../lib/session/sign-out";
 import { UnsentWorkNotice } from "../tasks/unsent-work-notice";
 import { Button } from "../ui/button";
 import { QuestionDialog } from "../ui/question-dialog";
 
 export function SignOutButton(): ReactNode {
   const [asking, setAsking] = useState(false);
-  const signOut = useSignOut();
+  const services = useServices();
   const wayBack = useOffline()
     ? "You are offline, and cannot sign in again until that ends."
     : "You will need a new code to sign in again.";
@@ -22,8 +23,8 @@ export function SignOutButton(): ReactNode {
           confirm={{
             label: "Sign out",
             kind: "danger",
-            busy: signOut.isPending,
-            onPress: signOut.mutate,
+
+            onPress: () => void signOut(services),
           }}
           onCancel={() => setAsking(false)}
         >

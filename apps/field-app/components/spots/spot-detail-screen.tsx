@@ -7,7 +7,7 @@ import { useOffline } from "../../lib/backend/connection-store";
 import { dotted } from "../../lib/format/quantities";
 import { useDistanceAway } from "../../lib/format/use-formats";
 import { useLocationGranted } from "../../lib/location/my-position";
-import { openDirections } from "../../lib/location/open-directions";
+import { useDirections } from "../../lib/location/use-directions";
 import { useIsSupervisor } from "../../lib/session/use-me";
 import { useUnits } from "../../lib/settings/preferences-store";
 import { openSpotEditor } from "../../lib/spots/open-spot";
@@ -45,6 +45,7 @@ function SpotButtons({ spot, onReserve }: { spot: Spot; onReserve: () => void })
 
 /** Its top is drawn from the list of spots until the server answers, so it opens at once. */
 export function SpotDetailScreen(): ReactNode {
+  const openDirections = useDirections();
   const { id, reserve } = useLocalSearchParams<{ id: string; reserve?: string }>();
   const query = useSpot(id);
   const listed = useSpots({ enabled: false }).data?.items;

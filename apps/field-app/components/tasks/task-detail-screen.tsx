@@ -8,7 +8,7 @@ import { useLiveVehicles } from "../../lib/fleet/use-live-fleet";
 import { countOf, dotted } from "../../lib/format/quantities";
 import { useDistanceAway } from "../../lib/format/use-formats";
 import { useLocationGranted } from "../../lib/location/my-position";
-import { openDirections } from "../../lib/location/open-directions";
+import { useDirections } from "../../lib/location/use-directions";
 import { useMe } from "../../lib/session/use-me";
 import { openTaskForm } from "../../lib/tasks/open-task";
 import { placeOfTask, type ShownTask } from "../../lib/tasks/shown-task";
@@ -56,6 +56,7 @@ function NotesCard({
 }
 
 function TaskDetail({ task, query }: { task: ShownTask; query: Loadable<unknown> }): ReactNode {
+  const openDirections = useDirections();
   const { operator, fleet } = useMe();
   const may = (move: TaskMove): boolean => !whyNotMove(move, task, operator);
   const offline = useOffline();

@@ -6,7 +6,7 @@ import { useLiveVehicle } from "../../lib/fleet/use-live-fleet";
 import { dotted } from "../../lib/format/quantities";
 import { useAge } from "../../lib/format/use-formats";
 import { useLocationGranted } from "../../lib/location/my-position";
-import { openDirections } from "../../lib/location/open-directions";
+import { useDirections } from "../../lib/location/use-directions";
 import { useVehicleDetail } from "../../lib/vehicles/use-vehicle-detail";
 import { VehicleInsights } from "../insights/vehicle-insights";
 import { ReserveVehicle } from "../spots/reserve-vehicle";
@@ -24,6 +24,7 @@ import { VehicleOverview } from "./vehicle-overview";
 
 /** Its top is drawn from the live fleet until the server answers, so it opens at once, and offline. */
 export function VehicleDetailScreen(): ReactNode {
+  const openDirections = useDirections();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useVehicleDetail(id);
   const detail = query.data;

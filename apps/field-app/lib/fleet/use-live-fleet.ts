@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@kerbhound/domain/durations";
 import { feedReplySchema } from "@kerbhound/domain/feed";
 import { applyFeed } from "@kerbhound/domain/feed-merge";
 import type { LiveFleet, LiveVehicle } from "@kerbhound/domain/live-fleet";
@@ -57,6 +58,10 @@ export function useLiveVehicles(ids: Iterable<string>): LiveVehicle[] {
 
 /** After a write that changed vehicles, so that it shows without waiting for the next poll. */
 export function refreshVehicles(client: QueryClient): Promise<void> {
-  void client.invalidateQueries({ queryKey: LIVE_FLEET_KEY });
+  const poll = (): void =>
+    void client.invalidateQueries({ queryKey: LIVE_FLEET_KEY }, { cancelRefetch: false });
+  poll();
+  // The feed can be up to a second behind a write.
+  setTimeout(poll, SECOND_MS);
   return client.invalidateQueries({ queryKey: ["vehicles"] });
 }

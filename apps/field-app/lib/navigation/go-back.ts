@@ -9,6 +9,7 @@ export function goBack(): void {
 /** Closes whatever is open over the tabs. */
 export function goToTabs(): void {
   if (router.canDismiss()) router.dismissAll();
+  else goToMap();
 }
 
 export function goToTab(href: Href): void {

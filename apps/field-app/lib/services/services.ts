@@ -47,6 +47,8 @@ export interface Services {
   photos: PhotoPicker;
   location: LocationSource;
   network: NetworkMonitor;
+  /** Opens another app. Rejects if none takes the link. */
+  openLink: (url: string) => Promise<unknown>;
   push: PushChannel | null;
   MapSurface: ComponentType<MapSurfaceProps>;
   CodeScanner: ComponentType<CodeScannerProps>;

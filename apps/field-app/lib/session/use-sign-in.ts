@@ -7,7 +7,7 @@ import { useBackend } from "../backend/backend";
 import { serverNow } from "../backend/server-clock";
 import { useWrite, type Write } from "../backend/use-write";
 import { useServices } from "../services/services";
-import { beginSession, endSession, useSessionStore } from "./session-store";
+import { beginSession, useSessionStore } from "./session-store";
 
 export function useRequestCode(): Write<CodeRequest, unknown> {
   return useWrite({
@@ -30,14 +30,5 @@ export function useVerifyCode(): Write<CodeAnswer, void> {
       });
       await beginSession(services, token, await backend({ path: "/me", reply: meSchema, token }));
     },
-  });
-}
-
-/** The phone forgets the session even if the server cannot be told. */
-export function useSignOut(): Write<void, unknown> {
-  const services = useServices();
-  return useWrite<void, unknown>({
-    call: () => ({ path: "/auth/sign-out", reply: z.unknown() }),
-    onSettled: () => endSession(services, "signedOut"),
   });
 }

@@ -1,5 +1,6 @@
 import axios from "axios";
 import Constants from "expo-constants";
+import { openURL } from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import { Storage } from "expo-sqlite/kv-store";
 import { z } from "zod";
@@ -39,6 +40,7 @@ export function createPhoneServices(): Services {
     photos: expoPhotoPicker,
     location: expoLocationSource,
     network: createNetinfoMonitor(serverUrl),
+    openLink: openURL,
     push: null,
     MapSurface: GoogleMapSurface,
     CodeScanner: CameraScanner,
