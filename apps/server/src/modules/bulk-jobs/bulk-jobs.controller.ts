@@ -18,7 +18,6 @@ import { afterTimeSchema, type AfterTime } from "../../common/paging.ts";
 import { Replies } from "../../common/replies.decorator.ts";
 import { BulkJobsService } from "./bulk-jobs.service.ts";
 import { JobHistoryService } from "./job-history.service.ts";
-import { JobUndoService } from "./job-undo.service.ts";
 
 const mineSchema = z.stringbool("Must be true or false").optional();
 
@@ -28,7 +27,6 @@ export class BulkJobsController {
   constructor(
     private readonly jobs: BulkJobsService,
     private readonly history: JobHistoryService,
-    private readonly undoer: JobUndoService,
   ) {}
 
   @Post("bulk-jobs")
@@ -72,6 +70,6 @@ export class BulkJobsController {
   @WritesFleet()
   @Replies("Reverse what a tags or mode job changed, as a new job", bulkJobSchema)
   undo(@Caller() caller: OperatorCaller, @IdParam() id: string): Promise<BulkJob> {
-    return this.undoer.undo(caller, id);
+    return this.jobs.undo(caller, id);
   }
 }

@@ -7,11 +7,10 @@ import { BulkJobsController } from "./bulk-jobs.controller.ts";
 import { BulkJobsRepository } from "./bulk-jobs.repository.ts";
 import { BulkJobsService } from "./bulk-jobs.service.ts";
 import { JobHistoryService } from "./job-history.service.ts";
-import { JobUndoService } from "./job-undo.service.ts";
 
 @Module({
   imports: [ActivityModule, CommandsModule, VehiclesModule],
   controllers: [BulkJobsController],
-  providers: [BulkJobsRepository, BulkJobsService, JobHistoryService, JobUndoService],
+  providers: [BulkJobsRepository, BulkJobsService, JobHistoryService],
 })
 export class BulkJobsModule {}

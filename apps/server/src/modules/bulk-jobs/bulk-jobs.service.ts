@@ -5,32 +5,24 @@ import {
   FAILURE_REASONS,
   maySendCommand,
   maySendJob,
+  mayUndoJob,
   refusalOf,
+  whyNotUndoable,
 } from "@kerbhound/domain/job-rules";
-import { changeTags } from "@kerbhound/domain/tags";
 import { Injectable } from "@nestjs/common";
 
 import type { OperatorCaller } from "../../common/access/access.types.ts";
-import { forbidden, notFound } from "../../common/errors/refusal.ts";
+import { conflict, forbidden, notFound } from "../../common/errors/refusal.ts";
 import { FleetWriter } from "../../common/fleet-writes/fleet-writer.ts";
 import { ActivityRepository, type Author } from "../activity/activity.repository.ts";
 import { CommandsRepository } from "../commands/commands.repository.ts";
-import {
-  VehicleEditsService,
-  type EditTally,
-  type WantedEdit,
-} from "../vehicles/vehicle-edits.service.ts";
+import { VehicleEditsService, type EditTally } from "../vehicles/vehicle-edits.service.ts";
 import { VehiclesRepository, type TargetVehicle } from "../vehicles/vehicles.repository.ts";
 import { BulkJobsRepository } from "./bulk-jobs.repository.ts";
+import { editFor, reverse, type EditWork } from "./job-edits.ts";
 import { JobHistoryService } from "./job-history.service.ts";
 
 type HardwareWork = Extract<JobWork, { kind: "hardware" }>;
-
-function editFor(work: Exclude<JobWork, HardwareWork>, vehicle: TargetVehicle): WantedEdit {
-  if (work.kind === "mode") return { vehicle, mode: work.payload.mode };
-  const tags = changeTags(vehicle.tags, work.payload);
-  return { vehicle, tags, refusal: refusalOf(work, vehicle) };
-}
 
 @Injectable()
 export class BulkJobsService {
@@ -57,6 +49,26 @@ export class BulkJobsService {
     return this.run(caller, { kind: "hardware", payload: order }, [vehicleId]);
   }
 
+  undo(caller: OperatorCaller, id: string): Promise<BulkJob> {
+    const { fleetId } = caller;
+    const author = { fleetId, operatorId: caller.id, jobId: randomUUID() };
+    return this.writer.write(fleetId, "interactive", async (stamp) => {
+      const job = await this.history.get(fleetId, id);
+      if (!mayUndoJob(caller, job))
+        throw forbidden("Only its author or a supervisor can undo a job");
+      const obstacle = whyNotUndoable(job);
+      if (obstacle) throw conflict("not_undoable", obstacle);
+
+      const changes = await this.activity.editsOf(fleetId, id);
+      const vehicleIds = changes.map(({ vehicleId }) => vehicleId);
+      const vehicles = await this.vehicles.targets(fleetId, vehicleIds);
+      const reversals = changes.map((change) => reverse(change, vehicles.get(change.vehicleId)!));
+      const tally = await this.edits.apply(author, stamp, reversals);
+      await this.jobs.add(author, { work: job, vehicleIds, undoOf: id, ...tally });
+      return this.history.get(fleetId, author.jobId);
+    });
+  }
+
   private run(caller: OperatorCaller, work: JobWork, vehicleIds: string[]): Promise<BulkJob> {
     const { fleetId } = caller;
     const author = { fleetId, operatorId: caller.id, jobId: randomUUID() };
@@ -80,7 +92,7 @@ export class BulkJobsService {
   private edit(
     author: Author,
     stamp: number,
-    work: Exclude<JobWork, HardwareWork>,
+    work: EditWork,
     vehicles: TargetVehicle[],
   ): Promise<EditTally> {
     const edits = vehicles.map((vehicle) => editFor(work, vehicle));

@@ -1,9 +1,13 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { DEVICE_FAULTS, type DeviceReport } from "@kerbhound/domain/gateway";
 import { MAX_BATCH_ITEMS, type GatewayBatch } from "@kerbhound/domain/gateway-batch";
 import { Injectable } from "@nestjs/common";
 
 import { FleetWriter } from "../../common/fleet-writes/fleet-writer.ts";
 import { ReportsRepository, type DatedReport, type SkippedDevice } from "./reports.repository.ts";
+
+const HEAD_START_MS = 2;
 
 interface WaitingReport extends DatedReport {
   batch: GatewayBatch<DeviceReport>;
@@ -51,6 +55,8 @@ export class ReportIntakeService {
       else pile.byDevice.set(report.deviceId, [waiting]);
     }
     await pile.committed;
+    // Answers bring more batches. With the next write sent first, they are parsed while it runs.
+    if (this.openPiles.has(fleetId)) await sleep(HEAD_START_MS);
   }
 
   private openPile(fleetId: string): Pile {
