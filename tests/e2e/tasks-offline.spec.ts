@@ -146,7 +146,7 @@ test("a refused completion says why, and is sent again with the notes and photo 
   await page.unroute(API);
 
   await button(page, "Review").click();
-  await expect(shown(page, "Your completion was not accepted. Vehicles were added")).toBeVisible();
+  await expect(shown(page, /not accepted. Vehicles were added .* New: V-0002/)).toBeVisible();
   await expect(photoOn(page)).toBeVisible();
   await button(page, "Complete").click();
   await expect(shown(page, "Covers 2 vehicles")).toBeVisible();

@@ -1,5 +1,8 @@
+import type { Task } from "@kerbhound/domain/task";
 import { useState, type ReactNode } from "react";
 
+import { useLiveVehicles } from "../../lib/fleet/use-live-fleet";
+import { firstFew } from "../../lib/format/quantities";
 import { refusedEntries } from "../../lib/tasks/shown-task";
 import { photoUri } from "../../lib/tasks/task-labels";
 import { useKeptCompletion } from "../../lib/tasks/use-task";
@@ -17,19 +20,27 @@ function KeptPhoto({ taskId }: { taskId: string }): ReactNode {
 }
 
 /** What the server turned down, why, and what the phone has kept of it. */
-export function RefusedWork({ taskId }: { taskId: string }): ReactNode {
+export function RefusedWork({ task }: { task: Task }): ReactNode {
   const entries = useQueueState((state) => state.entries);
   const [asking, setAsking] = useState(false);
   const discard = useDiscard();
-  const refused = refusedEntries(entries, taskId);
+  const refused = refusedEntries(entries, task.id);
   const entry = refused.at(-1);
+  const added = useLiveVehicles(
+    task.vehicleIds.filter((id) => entry && !entry.vehicleIds.includes(id)),
+  );
   if (!entry) return null;
 
   function discardAll(): void {
     setAsking(false);
     discard(refused.map(({ id }) => id));
   }
-  const message = `Your ${entry.move === "start" ? "start" : "completion"} was not accepted. ${entry.refusal}.`;
+  const work = entry.move === "start" ? "start" : "completion";
+  const addedCodes = firstFew(
+    added.map(({ code }) => code),
+    6,
+  );
+  const message = `Your ${work} was not accepted. ${entry.refusal}.${addedCodes && ` New: ${addedCodes}.`}`;
   if (!entry.notes && !entry.hasPhoto)
     return (
       <Notice tone="danger" message={message} action={{ label: "Dismiss", onPress: discardAll }} />
@@ -41,7 +52,7 @@ export function RefusedWork({ taskId }: { taskId: string }): ReactNode {
         Kept on this phone
       </Text>
       {!!entry.notes && <Text selectable>{entry.notes}</Text>}
-      <KeptPhoto key={entry.id} taskId={taskId} />
+      <KeptPhoto key={entry.id} taskId={task.id} />
       <Button label="Discard" icon="trash-outline" onPress={() => setAsking(true)} />
       {asking && (
         <QuestionDialog

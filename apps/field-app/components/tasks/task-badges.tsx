@@ -8,8 +8,11 @@ export function TaskBadges({ task }: { task: ShownTask }): ReactNode {
   return (
     <>
       <Badge {...PRIORITY_LOOKS[task.priority]} />
-      {task.waiting?.move !== "complete" && <Badge {...TASK_STATUS_LOOKS[task.status]} />}
-      {task.waiting && <Badge label="Waiting to send" tone="warning" />}
+      {task.waiting ? (
+        <Badge label="Waiting to send" tone="warning" />
+      ) : (
+        <Badge {...TASK_STATUS_LOOKS[task.status]} />
+      )}
     </>
   );
 }

@@ -106,7 +106,7 @@ function TaskDetail({ task, query }: { task: ShownTask; query: Loadable<unknown>
         <Row wrap gap={6}>
           <TaskBadges task={task} />
         </Row>
-        <RefusedWork taskId={task.id} />
+        <RefusedWork task={task} />
         {isPlaced(place) && <TaskMap task={task} place={place} vehicles={vehicles} />}
         <NotesCard title="Notes" notes={task.notes} />
         <NotesCard title="Completion" notes={task.completionNotes ?? task.waiting?.notes ?? null}>

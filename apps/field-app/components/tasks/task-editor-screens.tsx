@@ -1,10 +1,10 @@
 import { taskFieldsSchema, type Task, type TaskFields } from "@kerbhound/domain/task";
 import { whyNotMove } from "@kerbhound/domain/task-rules";
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { isRefusal } from "../../lib/backend/call-failure";
 import { pathTo } from "../../lib/backend/use-read";
+import { goBack } from "../../lib/navigation/go-back";
 import { clearSelection } from "../../lib/selection/selection-store";
 import { useIsSupervisor, useMe } from "../../lib/session/use-me";
 import { goToTasks, useLinkedDraft } from "../../lib/tasks/open-task";
@@ -25,14 +25,9 @@ const forSupervisors = (
   </DetailScreen>
 );
 
-function leave(): void {
-  if (router.canGoBack()) router.back();
-  else goToTasks();
-}
-
 function leaveSelection(): void {
   clearSelection();
-  leave();
+  goBack();
 }
 
 export function NewTaskScreen(): ReactNode {
@@ -62,7 +57,7 @@ export function NewTaskScreen(): ReactNode {
         notes,
       }}
       saving={creating}
-      onSaved={from === "selection" ? leaveSelection : leave}
+      onSaved={from === "selection" ? leaveSelection : goBack}
     />
   );
 }
@@ -94,7 +89,7 @@ function EditForm({ task }: { task: Task }): ReactNode {
       saving={saving}
       clashed={clashed}
       obstacle={whyNotMove("edit", task, useMe().operator)?.message}
-      onSaved={leave}
+      onSaved={goBack}
     />
   );
 }

@@ -11,6 +11,7 @@ import { usePagedRead, type PagedRead } from "../backend/use-read";
 import { findVehicle } from "../fleet/find-vehicle";
 import { useLiveFleet } from "../fleet/use-live-fleet";
 import { useMyPosition, usePositionStore } from "../location/my-position";
+import { useMe } from "../session/use-me";
 import { placeOfTask, type ShownTask } from "./shown-task";
 import { useWithQueue } from "./use-held-tasks";
 
@@ -78,7 +79,7 @@ interface TaskList {
   older: PagedRead<Paged<Task>>;
   /** How many tasks other chips would list. Undefined where only the server could say. */
   countWith: (chips: TaskChips) => number | undefined;
-  /** Rows that a refresh would move or take away. */
+  /** Rows that a refresh would move or take away, other than those that the user completed. */
   changedCount: number;
   refresh: () => void;
 }
@@ -112,6 +113,7 @@ export function useTaskList(held: readonly Task[], chips: TaskChips, text: strin
   const matches = passing(chips);
   const places = new Map(matches.map((task, place) => [task, place]));
 
+  const myId = useMe().operator.id;
   const [refreshes, setRefreshes] = useState(0);
   const occasion = JSON.stringify([chips, text, useIsFocused(), refreshes, !myPosition]);
   const rows = useSteadyRows(all, matches, occasion);
@@ -121,7 +123,10 @@ export function useTaskList(held: readonly Task[], chips: TaskChips, text: strin
     older,
     countWith: (other) =>
       other.status.every((status) => isActive({ status })) ? passing(other).length : undefined,
-    changedCount: countMisplaced(rows, places),
+    changedCount: countMisplaced(
+      rows.filter(({ completedBy }) => completedBy !== myId),
+      places,
+    ),
     refresh: () => setRefreshes(refreshes + 1),
   };
 }
