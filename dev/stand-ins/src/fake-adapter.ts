@@ -1,4 +1,5 @@
-import { encodeFeed } from "@kerbhound/domain/feed-encode";
+import { encodeFeed, type StampedVehicle } from "@kerbhound/domain/feed-encode";
+import type { Me } from "@kerbhound/domain/me";
 import { NOT_AN_OPERATOR } from "@kerbhound/domain/sign-in";
 import {
   AxiosError,
@@ -25,6 +26,9 @@ interface Mishap {
 export interface FakeServer {
   adapter: AxiosAdapter;
   calls: InternalAxiosRequestConfig[];
+  /** The records that it serves, which a test may change before they are read. */
+  me: Me;
+  vehicles: StampedVehicle[];
   /** Spoils the next call to a route such as "GET /me". Call it again for the one after. */
   spoil: (route: string, mishap: Mishap) => void;
 }
@@ -38,13 +42,18 @@ function waitUnlessAborted(ms: number, { signal }: InternalAxiosRequestConfig): 
 
 /** An axios adapter that serves fixed records, and the refusals and delays that it is told to. */
 export function createFakeServer(): FakeServer {
-  const { id: fleetId, ...settings } = FIXED_ME.fleet;
+  const me = { ...FIXED_ME };
+  const { id: fleetId, ...settings } = me.fleet;
   const fleet = { ...settings, fleetId, epoch: "fixed", stamp: 1, vehicles: fixedVehicles() };
   const routes: Record<string, (call: InternalAxiosRequestConfig) => unknown> = {
     "POST /auth/code": () => "",
-    "POST /auth/verify": () => ({ token: "fixed-token", operator: FIXED_ME.operator }),
+    "POST /auth/verify": () => ({ token: "fixed-token", operator: me.operator }),
     "POST /auth/sign-out": () => "",
-    "GET /me": () => FIXED_ME,
+    "GET /me": () => me,
+    "GET /operators": () => ({ items: [me.operator], next: null }),
+    "GET /insights/count": () => ({ count: 0 }),
+    "GET /spots": () => ({ items: [] }),
+    "GET /tasks/feed": () => ({ cursor: "fixed", whole: true, items: [] }),
     "GET /vehicles/feed": ({ params }) => encodeFeed(fleet, params?.since, Date.parse(FIXED_NOW)),
   };
   for (const vehicle of fleet.vehicles) {
@@ -62,6 +71,8 @@ export function createFakeServer(): FakeServer {
   const mishaps: Record<string, Mishap[]> = {};
   return {
     calls,
+    me,
+    vehicles: fleet.vehicles,
     spoil: (route, mishap) => void (mishaps[route] ??= []).push(mishap),
     async adapter(config) {
       calls.push(config);

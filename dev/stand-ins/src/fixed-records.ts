@@ -87,5 +87,6 @@ export function detailOf(vehicle: StampedVehicle): VehicleDetail {
     insights: [],
     activity: [],
     lastCommand: null,
+    hold: null,
   };
 }
