@@ -44,6 +44,7 @@ export function useSpots({ enabled = true }: { enabled?: boolean } = {}): UseQue
       return list;
     },
     enabled,
+    staleTime: POLL_MS,
     refetchInterval: LIST_POLL_MS,
     subscribed: useIsFocused(),
   });

@@ -2,6 +2,7 @@ import { HOLD_MINUTES, type CancelReason } from "@kerbhound/domain/reservation";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
+import { unplanned } from "../../common/database/unplanned.ts";
 import type { Author } from "../activity/activity.repository.ts";
 
 /** Each statement writes a hold together with its vehicle's copy, which the live feed shows. */
@@ -18,7 +19,7 @@ export class HoldsRepository {
   ): Promise<string[]> {
     await this.postgres.rows(
       `UPDATE reservations SET status = 'expired'
-       WHERE fleet_id = $1 AND vehicle_id = ANY($2)
+       WHERE fleet_id = $1 AND vehicle_id = ANY(${unplanned(2, "uuid[]")})
          AND status = 'held' AND expires_at <= statement_timestamp()`,
       [fleetId, vehicleIds],
     );
@@ -29,7 +30,7 @@ export class HoldsRepository {
          RETURNING id, vehicle_id, expires_at
        ), copied AS (
          UPDATE vehicles SET stamp = $2, held_until = (SELECT max(expires_at) FROM added)
-         WHERE fleet_id = $1 AND id = ANY($4)
+         WHERE fleet_id = $1 AND id = ANY(${unplanned(4, "uuid[]")})
        )
        SELECT id FROM added ORDER BY array_position($4, vehicle_id)`,
       [fleetId, stamp, spotId, vehicleIds, operatorId, HOLD_MINUTES],
@@ -41,7 +42,7 @@ export class HoldsRepository {
     await this.postgres.rows(
       `WITH ended AS (
          UPDATE reservations SET status = 'released', released_at = statement_timestamp()
-         WHERE fleet_id = $1 AND id = ANY($3) RETURNING vehicle_id
+         WHERE fleet_id = $1 AND id = ANY(${unplanned(3, "uuid[]")}) RETURNING vehicle_id
        )
        UPDATE vehicles SET stamp = $2, held_until = NULL, went_live_at = statement_timestamp()
        WHERE fleet_id = $1 AND id = ANY(ARRAY(TABLE ended))`,
@@ -54,7 +55,7 @@ export class HoldsRepository {
       `WITH ended AS (
          UPDATE reservations
          SET status = 'cancelled', cancelled_at = statement_timestamp(), cancel_reason = $4
-         WHERE fleet_id = $1 AND id = ANY($3) RETURNING vehicle_id
+         WHERE fleet_id = $1 AND id = ANY(${unplanned(3, "uuid[]")}) RETURNING vehicle_id
        )
        UPDATE vehicles SET stamp = $2, held_until = NULL
        WHERE fleet_id = $1 AND id = ANY(ARRAY(TABLE ended))`,

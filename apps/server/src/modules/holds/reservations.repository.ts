@@ -2,6 +2,7 @@ import type { Reservation } from "@kerbhound/domain/reservation";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
+import { unplanned } from "../../common/database/unplanned.ts";
 
 // Not now(), which is from before the transaction waited for its fleet's turn.
 export const STILL_HELD = "r.status = 'held' AND r.ends_at > statement_timestamp()";
@@ -24,14 +25,14 @@ export class ReservationsRepository {
   /** In the order asked for. */
   byIds(fleetId: string, ids: string[]): Promise<Reservation[]> {
     return this.postgres.rows<Reservation>(
-      `${SELECT_RESERVATIONS} AND r.id = ANY($2) ORDER BY array_position($2, r.id)`,
+      `${SELECT_RESERVATIONS} AND r.id = ANY(${unplanned(2, "uuid[]")}) ORDER BY array_position($2, r.id)`,
       [fleetId, ids],
     );
   }
 
   holdsOf(fleetId: string, vehicleIds: string[]): Promise<Reservation[]> {
     return this.postgres.rows<Reservation>(
-      `${SELECT_RESERVATIONS} AND r.vehicle_id = ANY($2) AND ${STILL_HELD}`,
+      `${SELECT_RESERVATIONS} AND r.vehicle_id = ANY(${unplanned(2, "uuid[]")}) AND ${STILL_HELD}`,
       [fleetId, vehicleIds],
     );
   }

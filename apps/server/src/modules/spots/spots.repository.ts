@@ -2,6 +2,7 @@ import type { Spot, SpotEdit, SpotFields } from "@kerbhound/domain/spot";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
+import { unplanned } from "../../common/database/unplanned.ts";
 import { STILL_HELD } from "../holds/reservations.repository.ts";
 
 export interface StoredSpot extends SpotFields, Pick<Spot, "id" | "fleetId"> {
@@ -10,14 +11,21 @@ export interface StoredSpot extends SpotFields, Pick<Spot, "id" | "fleetId"> {
   released: [vehicleId: string, lat: number | null, lng: number | null][] | null;
 }
 
+// Materialised, or a planner that expected one spot could gather the vehicles anew for each.
 const SELECT_SPOTS = `
+  WITH parked AS MATERIALIZED (
+    SELECT v.spot_id, json_agg(json_build_array(v.id, t.lat, t.lng) ORDER BY v.key) AS released
+    FROM vehicles v JOIN vehicle_telemetry t ON (t.fleet_id, t.vehicle_id) = (v.fleet_id, v.id)
+    WHERE v.fleet_id = ${unplanned(1, "uuid")}
+      AND v.spot_id IS NOT NULL AND ($2::uuid IS NULL OR v.spot_id = $2)
+    GROUP BY v.spot_id
+  )
   SELECT id, fleet_id AS "fleetId", name, lat, lng, radius_m AS "radiusM", capacity, active,
+    released,
     (SELECT json_agg(r.vehicle_id) FROM reservations r
-     WHERE r.fleet_id = $1 AND r.spot_id = s.id AND ${STILL_HELD}) AS "heldIds",
-    (SELECT json_agg((SELECT json_build_array(v.id, t.lat, t.lng) FROM vehicle_telemetry t
-       WHERE t.fleet_id = $1 AND t.vehicle_id = v.id) ORDER BY v.key)
-     FROM vehicles v WHERE v.fleet_id = $1 AND v.spot_id = s.id) AS released
-  FROM spots s WHERE fleet_id = $1`;
+     WHERE r.fleet_id = $1 AND r.spot_id = s.id AND ${STILL_HELD}) AS "heldIds"
+  FROM spots s LEFT JOIN parked ON parked.spot_id = s.id
+  WHERE fleet_id = $1 AND ($2 IS NULL OR id = $2) ORDER BY name, id`;
 
 function valuesOf({ name, lat, lng, radiusM, capacity, active }: SpotEdit): unknown[] {
   return [name, lat, lng, radiusM, capacity, active];
@@ -28,11 +36,11 @@ export class SpotsRepository {
   constructor(private readonly postgres: Postgres) {}
 
   all(fleetId: string): Promise<StoredSpot[]> {
-    return this.postgres.rows<StoredSpot>(`${SELECT_SPOTS} ORDER BY name, id`, [fleetId]);
+    return this.postgres.rows<StoredSpot>(SELECT_SPOTS, [fleetId, null]);
   }
 
   find(fleetId: string, id: string): Promise<StoredSpot | undefined> {
-    return this.postgres.first<StoredSpot>(`${SELECT_SPOTS} AND id = $2`, [fleetId, id]);
+    return this.postgres.first<StoredSpot>(SELECT_SPOTS, [fleetId, id]);
   }
 
   add(fleetId: string, fields: SpotFields): Promise<{ id: string }> {

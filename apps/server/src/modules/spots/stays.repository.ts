@@ -3,6 +3,7 @@ import type { SpotCircle } from "@kerbhound/domain/spot-rules";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
+import { unplanned } from "../../common/database/unplanned.ts";
 
 /** A vehicle's stay in the spot that it was last released into. */
 export interface Stay {
@@ -26,7 +27,8 @@ export class StaysRepository {
           WHERE fleet_id = $1 AND vehicle_id = v.id AND status = 'released') AS "releasedAt",
          (SELECT json_build_object('lat', lat, 'lng', lng) FROM vehicle_telemetry
           WHERE fleet_id = $1 AND vehicle_id = v.id) AS "lastFix"
-       FROM vehicles v WHERE v.fleet_id = $1 AND v.id = ANY($2) AND v.spot_id IS NOT NULL`,
+       FROM vehicles v
+       WHERE v.fleet_id = $1 AND v.id = ANY(${unplanned(2, "uuid[]")}) AND v.spot_id IS NOT NULL`,
       [fleetId, vehicleIds],
     );
     return new Map(stays.map((stay) => [stay.vehicleId, stay]));

@@ -50,7 +50,7 @@ export class VehiclesRepository {
 
   async byId(fleetId: string, ids: string[]): Promise<Map<string, StoredVehicle>> {
     const vehicles = await this.postgres.rows<StoredVehicle>(
-      `${SELECT_VEHICLES} AND v.id = ANY($2) AND t.vehicle_id = ANY($2)`,
+      `${SELECT_VEHICLES} AND v.id = ANY(${unplanned(2, "uuid[]")})`,
       [fleetId, ids],
     );
     return new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
