@@ -13,6 +13,7 @@ import {
   shapeOf,
   shapesInView,
   spotAt,
+  thinned,
   UNDRAWN,
 } from "../lib/spots/spot-layout";
 
@@ -104,6 +105,21 @@ test("a tap opens a spot from within its circle or beside a tiny one, but not fr
     spotAt([shapeOf(SPOT)], toWorld(pointsFromCentre(points, 0, zoom)), zoom) === SPOT;
   expect([opens(32, 17), opens(20, 14)]).toEqual([true, true]);
   expect([opens(36, 17), opens(26, 14), opens(50, 19)]).toEqual([false, false, false]);
+});
+
+test("too many spots are thinned all over the view, and a few are all kept", () => {
+  const shapes = Array.from({ length: 1000 }, (_, at) =>
+    shapeOf({
+      ...SPOT,
+      id: String((at * 373) % 1000),
+      row: Math.floor(at / 25),
+      ...pointsFromCentre((at % 25) * 16, Math.floor(at / 25) * 20, 14),
+    }),
+  );
+  const kept = thinned(shapes, 18, 14);
+  expect(kept.length).toBeLessThanOrEqual(18);
+  expect(new Set(kept.map(({ spot }) => Math.floor(spot.row / 10))).size).toBe(4);
+  expect(thinned(shapes.slice(0, 18), 18, 14)).toHaveLength(18);
 });
 
 test("a plan names what it leaves out, and counts only the rest against the spot's room", () => {

@@ -7,7 +7,7 @@ import { toWorld, type Camera, type Size } from "../../lib/map/camera";
 import { layoutZoom } from "../../lib/map/cluster-grid";
 import type { MapCircle, MapMarker } from "../../lib/services/map-surface";
 import { openSpot } from "../../lib/spots/open-spot";
-import { placeLabels, shapeOf, shapesInView, spotAt } from "../../lib/spots/spot-layout";
+import { placeLabels, shapeOf, shapesInView, spotAt, thinned } from "../../lib/spots/spot-layout";
 import { useSpots } from "../../lib/spots/use-spots";
 import { usePalette } from "../../lib/theme/themed-styles";
 import { userMarker } from "../map/user-marker";
@@ -34,7 +34,7 @@ const MOST_LABELS = 18;
 /** Further out a spot is a speck, and its label would crowd the vehicles. */
 const LEAST_ZOOM = 14;
 
-/** Circles for the spots in view, and labels that open those nearest the middle. */
+/** Circles and labels for the spots in view, or for an even spread of them. */
 export function useSpotShapes(
   spots: readonly Spot[],
   { camera, size, taken, mostLabels }: Scene,
@@ -43,7 +43,7 @@ export function useSpotShapes(
   const myPosition = useMyPosition();
   const shapes = useMemo(() => spots.map(shapeOf), [spots]);
   const inView = useMemo(
-    () => shapesInView(shapes, camera, size).slice(0, MOST_CIRCLES),
+    () => thinned(shapesInView(shapes, camera, size), MOST_CIRCLES, camera.zoom),
     [shapes, camera, size],
   );
   // By id, since the native map can crash when its children change places.
@@ -54,8 +54,12 @@ export function useSpotShapes(
         .sort((one, other) => (one.id < other.id ? -1 : 1)),
     [inView, palette],
   );
+  const labelled = useMemo(
+    () => thinned(inView, mostLabels, camera.zoom),
+    [inView, mostLabels, camera.zoom],
+  );
   const obstacles = myPosition ? [...taken, userMarker(myPosition)] : taken;
-  const markers = placeLabels(inView.slice(0, mostLabels), camera.zoom, obstacles).map((label) => ({
+  const markers = placeLabels(labelled, camera.zoom, obstacles).map((label) => ({
     ...labelMarker(label),
     onPress: () => openSpot(label.spot.id),
   }));

@@ -10,6 +10,7 @@ import {
   type Point,
   type Size,
 } from "../map/camera";
+import { layoutZoom } from "../map/cluster-grid";
 import { TOUCH } from "../theme/metrics";
 import { fillOf } from "./spot-wording";
 
@@ -71,6 +72,28 @@ export function shapesInView(
         x + radius > left && x - radius < right && y + radius > top && y - radius < bottom,
     )
     .sort((one, other) => fromMiddle(one) - fromMiddle(other));
+}
+
+/** At most `most`, one to a square of ground, so that a thinned map still shows where spots are. */
+export function thinned(
+  shapes: readonly SpotShape[],
+  most: number,
+  zoom: number,
+): readonly SpotShape[] {
+  if (most === 0) return [];
+  let kept = shapes;
+  for (let side = TOUCH / 2 / worldWidth(layoutZoom(zoom)); kept.length > most; side *= 1.4) {
+    const bySquare = new Map<number, SpotShape>();
+    const across = Math.ceil(1 / side) + 1;
+    for (const shape of kept) {
+      const square = Math.floor(shape.y / side) * across + Math.floor(shape.x / side);
+      // By id, so that a pan keeps the same ones.
+      const rival = bySquare.get(square);
+      if (!rival || shape.spot.id < rival.spot.id) bySquare.set(square, shape);
+    }
+    kept = [...bySquare.values()];
+  }
+  return kept;
 }
 
 /** The spot whose circle was pressed. A small one is given a glove's slack. */
