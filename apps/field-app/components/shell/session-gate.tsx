@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { createQueryClient } from "../../lib/backend/query-client";
 import { useSessionStore } from "../../lib/session/session-store";
 import { useLaunch } from "../../lib/session/use-launch";
-import { MeContext } from "../../lib/session/use-me";
+import { MeContext, withUsableZone } from "../../lib/session/use-me";
 import { PushListener } from "../insights/push-listener";
 import { SignInScreen } from "../sign-in/sign-in-screen";
 import { SignedInStack } from "./signed-in-stack";
@@ -27,7 +27,7 @@ export function SessionGate(): ReactNode {
         // Keyed, so that one user never sees what was fetched for another.
         <FreshQueries key={session?.me.operator.id}>
           {session ? (
-            <MeContext value={session.me}>
+            <MeContext value={withUsableZone(session.me)}>
               <SignedInStack />
             </MeContext>
           ) : (

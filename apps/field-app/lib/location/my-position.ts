@@ -36,11 +36,17 @@ export function usePositionWatch(): void {
     const watching = location
       .watch((position) => usePositionStore.setState({ position }), { ask })
       .catch(() => null);
-    void watching.then((stop) =>
+    // A prompt sends an Android app to the background, so a newer watch may have answered first.
+    let current = true;
+    void watching.then((stop) => {
+      if (!current) return;
       usePositionStore.setState(
         stop ? { permission: "granted" } : { permission: "denied", position: null },
-      ),
-    );
-    return () => void watching.then((stop) => stop?.());
+      );
+    });
+    return () => {
+      current = false;
+      void watching.then((stop) => stop?.());
+    };
   }, [location, foreground]);
 }

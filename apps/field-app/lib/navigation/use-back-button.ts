@@ -1,16 +1,20 @@
 import { useIsFocused } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { BackHandler, Platform } from "react-native";
 
 /** While `onBack` is given and the screen is in view, Android's back button calls it instead. */
 export function useBackButton(onBack: (() => void) | null): void {
   const focused = useIsFocused();
+  const latest = useRef(onBack);
+  useEffect(() => void (latest.current = onBack), [onBack]);
+  // The newest listener is asked first, so listening anew would get ahead of an open sheet's.
   useEffect(() => {
-    if (!onBack || !focused || Platform.OS !== "android") return;
+    if (!focused || Platform.OS !== "android") return;
     const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
+      const handle = latest.current;
+      handle?.();
+      return handle !== null;
     });
     return () => listener.remove();
-  }, [onBack, focused]);
+  }, [focused]);
 }

@@ -9,7 +9,13 @@ export const expoLocationSource: LocationSource = {
       : Location.getForegroundPermissionsAsync());
     if (!granted) return null;
     const watch = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, distanceInterval: 10, timeInterval: 3000 },
+      {
+        accuracy: Location.Accuracy.High,
+        distanceInterval: 10,
+        timeInterval: 3000,
+        // Android's "turn on location" prompt hides the app, whose return would show it again.
+        mayShowUserSettingsDialog: ask,
+      },
       ({ coords }) => onPosition({ lat: coords.latitude, lng: coords.longitude }),
     );
     return () => watch.remove();

@@ -2,6 +2,7 @@ import { memo, useEffect, useRef, type ComponentRef, type ReactNode } from "reac
 import { StyleSheet, View } from "react-native";
 import { Marker } from "react-native-maps";
 
+import { usePalette } from "../../theme/themed-styles";
 import { isSameMarker, type MapMarker } from "../map-surface";
 
 const CENTRE = { x: 0.5, y: 0.5 };
@@ -14,11 +15,12 @@ export const GoogleMapMarker = memo(function GoogleMapMarker({
 }): ReactNode {
   const { id, lat, lng, width, height, look, label, layer, content, onPress } = marker;
   const native = useRef<ComponentRef<typeof Marker>>(null);
+  const palette = usePalette();
   useEffect(() => {
     // A frame later, once the native views hold the new content.
     const frame = requestAnimationFrame(() => native.current?.redraw());
     return () => cancelAnimationFrame(frame);
-  }, [look]);
+  }, [look, palette]);
 
   return (
     <Marker
@@ -28,14 +30,11 @@ export const GoogleMapMarker = memo(function GoogleMapMarker({
       anchor={CENTRE}
       zIndex={layer}
       tracksViewChanges={false}
+      tappable={!!onPress}
       accessibilityLabel={label}
       onPress={() => onPress?.()}
     >
-      <View
-        collapsable={false}
-        style={[styles.frame, { width, height }]}
-        onLayout={() => native.current?.redraw()}
-      >
+      <View collapsable={false} style={[styles.frame, { width, height }]}>
         {content}
       </View>
     </Marker>

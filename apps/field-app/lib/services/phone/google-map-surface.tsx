@@ -53,13 +53,12 @@ export function GoogleMapSurface({
   const palette = usePalette();
   const mapStyle = useMemo(() => googleMapStyle(palette), [palette]);
   const map = useRef<MapView>(null);
-  // The native map drops a move that is asked for before it is ready.
-  const start = useRef<{ ready: boolean; camera?: Camera }>({ ready: false });
+  // The native map drops a move while it loads, as Android's does each time it comes into view.
+  const unfinishedMove = useRef<GoogleCamera>(null);
   useImperativeHandle(ref, () => ({
     moveTo(camera) {
-      if (start.current.ready)
-        map.current?.animateCamera(toGoogleCamera(camera), { duration: 350 });
-      else start.current.camera = camera;
+      unfinishedMove.current = toGoogleCamera(camera);
+      map.current?.animateCamera(unfinishedMove.current, { duration: 350 });
     },
   }));
 
@@ -81,13 +80,12 @@ export function GoogleMapSurface({
       toolbarEnabled={false}
       showsBuildings={false}
       showsIndoors={false}
-      onMapReady={() => {
-        if (start.current.camera) map.current?.setCamera(toGoogleCamera(start.current.camera));
-        start.current = { ready: true };
+      onMapReady={() => unfinishedMove.current && map.current?.setCamera(unfinishedMove.current)}
+      onRegionChangeComplete={(region) => {
+        if (region.latitudeDelta === 0) return;
+        unfinishedMove.current = null;
+        onCameraSettled(cameraOf(region, size));
       }}
-      onRegionChangeComplete={(region) =>
-        region.latitudeDelta > 0 && onCameraSettled(cameraOf(region, size))
-      }
       onPress={({ nativeEvent }) =>
         nativeEvent.action !== "marker-press" && onPress(toPosition(nativeEvent.coordinate))
       }
@@ -95,7 +93,8 @@ export function GoogleMapSurface({
     >
       {circles.map(({ id, lat, lng, radiusM, stroke, fill }) => (
         <Circle
-          key={id}
+          // When Android's map loads again, a circle goes back to the values that it was made with.
+          key={[id, lat, lng, radiusM, stroke, fill].join()}
           center={{ latitude: lat, longitude: lng }}
           radius={radiusM}
           strokeColor={stroke}

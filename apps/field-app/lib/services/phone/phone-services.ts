@@ -2,7 +2,6 @@ import axios from "axios";
 import Constants from "expo-constants";
 import { openURL } from "expo-linking";
 import * as SecureStore from "expo-secure-store";
-import { Storage } from "expo-sqlite/kv-store";
 import { z } from "zod";
 
 import { expoLocationSource } from "../expo-location-source";
@@ -11,6 +10,7 @@ import { createNetinfoMonitor } from "../netinfo-monitor";
 import type { Services } from "../services";
 import { CameraScanner } from "./camera-scanner";
 import { GoogleMapSurface } from "./google-map-surface";
+import { sqliteStorage } from "./sqlite-storage";
 
 const TOKEN_KEY = "kerbhound.token";
 /** A backup restored to another phone must not carry the session along. */
@@ -28,15 +28,7 @@ export function createPhoneServices(): Services {
       write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, THIS_PHONE_ONLY),
       clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
     },
-    storage: {
-      read: (key) => Storage.getItemAsync(key),
-      write: (key, value) => Storage.setItemAsync(key, value),
-      remove: async (keys) => {
-        // Not multiRemove: its exclusive transaction makes writes from elsewhere fail meanwhile.
-        for (const key of keys) await Storage.removeItemAsync(key);
-      },
-      keys: () => Storage.getAllKeysAsync(),
-    },
+    storage: sqliteStorage,
     photos: expoPhotoPicker,
     location: expoLocationSource,
     network: createNetinfoMonitor(serverUrl),
