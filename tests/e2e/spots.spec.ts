@@ -122,14 +122,18 @@ test("a selection is reserved into a spot, and the van is unloaded there", async
   await expect(shown(page, /^1 slot free$/)).toBeVisible();
 });
 
-test("a link opens the Reserve sheet with vehicles picked, and more can be added", async ({
+test("a link opens the Reserve sheet with the vehicles that fit picked, and takes no more", async ({
   fleet,
   signIn,
 }) => {
   const vehicles = await fleet.addVehicles(3);
   const spot = await addSpot(fleet);
-  const page = await signIn(fleet.operator, `/spots/${spot.id}?reserve=${vehicles[2].id}`);
-  await tick(page, vehicles.slice(0, 2));
+  const page = await signIn(
+    fleet.operator,
+    `/spots/${spot.id}?reserve=${vehicles.map(({ id }) => id).reverse()}`,
+  );
+  await expect(button(page, "Reserve 2 vehicles")).toBeEnabled();
+  await checkbox(page, "V-0001").tap();
   await expect(dialog(page).getByRole("alert")).toContainText("Spot full");
   await checkbox(page, "V-0002").tap();
   await button(page, "Reserve 2 vehicles").tap();

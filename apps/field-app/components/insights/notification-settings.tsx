@@ -11,7 +11,7 @@ import { useMe } from "../../lib/session/use-me";
 import { FLAG_LOOKS } from "../../lib/vehicles/vehicle-labels";
 import { RowCard, Section } from "../ui/card";
 import { Notice } from "../ui/notice";
-import { SwitchRow } from "../ui/switch-row";
+import { OnOffRow } from "../ui/on-off-row";
 
 function openPhoneSettings(): void {
   openSettings().catch(() =>
@@ -55,7 +55,7 @@ function KindToggle({ kind }: { kind: InsightKind }): ReactNode {
   const saved = useMe().notifications[kind];
   const toggle = useKindToggle(kind);
   return (
-    <SwitchRow
+    <OnOffRow
       icon={FLAG_LOOKS[kind].icon}
       label={FLAG_LOOKS[kind].label}
       note={KIND_WORDS[kind].meaning}

@@ -1,7 +1,7 @@
 import type { Position } from "@kerbhound/domain/geo";
 import type { Spot } from "@kerbhound/domain/spot";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useMyPosition } from "../../lib/location/my-position";
 import {
@@ -17,14 +17,12 @@ import {
   type MapMarker,
   type MapSurfaceHandle,
 } from "../../lib/services/map-surface";
-import { useServices } from "../../lib/services/services";
 import { FLOATING, GUTTER, RADIUS } from "../../lib/theme/metrics";
 import { usePalette } from "../../lib/theme/themed-styles";
-import { userMarker } from "../map/user-marker";
 import { Badge } from "../ui/badge";
 import { Icon } from "../ui/icon";
 import { SquareButton } from "../ui/square-button";
-import { PaneTools } from "./map-pane";
+import { PaneSurface, PaneTools } from "./map-pane";
 import { spotCircle } from "./spot-shapes";
 import { useSpotShapes } from "./use-spot-layer";
 
@@ -62,43 +60,32 @@ export function CentreMap({
   size,
   onPlace,
 }: Props): ReactNode {
-  const { MapSurface } = useServices();
   const surface = useRef<MapSurfaceHandle>(null);
   const myPosition = useMyPosition();
   const palette = usePalette();
   const framing = (maxZoom: number): Camera =>
     centre ? cameraFraming(areaOfCircle(centre, radiusM), size, maxZoom) : WHOLE_WORLD;
-  const [initialCamera] = useState(() => framing(STREET_ZOOM));
-  const [camera, setCamera] = useState(initialCamera);
+  const [camera, setCamera] = useState(() => framing(STREET_ZOOM));
   const { circles } = useSpotShapes(neighbours, { camera, size, taken: [], mostLabels: 0 });
   const reframe = useEffectEvent(() => {
     if (centre) surface.current?.moveTo(framing(Math.max(STREET_ZOOM, camera.zoom)));
   });
   useEffect(() => reframe(), [centre?.lat, centre?.lng, radiusM, size.height]);
 
-  function place(position: Position): void {
-    Keyboard.dismiss();
-    onPlace(position);
-  }
-
   return (
     <>
-      <MapSurface
+      <PaneSurface
         ref={surface}
         size={size}
-        initialCamera={initialCamera}
-        interactive
-        markers={[centre && centreMarker(centre), myPosition && userMarker(myPosition)].filter(
-          (marker) => marker !== null,
-        )}
+        camera={camera}
+        markers={centre ? [centreMarker(centre)] : []}
         circles={
           centre
             ? [...circles, spotCircle({ id: "edited", ...centre, radiusM, active: true }, palette)]
             : circles
         }
         onCameraSettled={setCamera}
-        onPress={place}
-        onLongPress={place}
+        onPress={onPlace}
       />
       <View role={problem ? "alert" : "note"} style={styles.hint}>
         <Badge
@@ -112,7 +99,7 @@ export function CentreMap({
             name="Put the centre where I stand"
             icon="locate-outline"
             kind="floating"
-            onPress={() => place(myPosition)}
+            onPress={() => onPlace(myPosition)}
           />
         </PaneTools>
       )}

@@ -1,9 +1,14 @@
+import type { Position } from "@kerbhound/domain/geo";
 import { useState, type ReactNode } from "react";
-import { View, type LayoutChangeEvent } from "react-native";
+import { Keyboard, View, type LayoutChangeEvent } from "react-native";
 
-import type { Size } from "../../lib/map/camera";
+import { useMyPosition } from "../../lib/location/my-position";
+import type { Camera, Size } from "../../lib/map/camera";
+import type { MapSurfaceProps } from "../../lib/services/map-surface";
+import { useServices } from "../../lib/services/services";
 import { GUTTER } from "../../lib/theme/metrics";
 import { themedStyles } from "../../lib/theme/themed-styles";
+import { userMarker } from "../map/user-marker";
 import { Column } from "../ui/layout";
 
 /** Takes the room that a screen has left, and tells the map inside it how much that is. */
@@ -17,6 +22,31 @@ export function MapPane({ children }: { children: (size: Size) => ReactNode }): 
     <View style={useStyles().pane} onLayout={measure}>
       {size && children(size)}
     </View>
+  );
+}
+
+type SurfaceProps = Omit<MapSurfaceProps, "initialCamera" | "interactive" | "onLongPress"> & {
+  camera: Camera;
+};
+
+/** A pane's map, with the user on it. A long press counts as a press, since gloves are slow. */
+export function PaneSurface({ camera, markers, onPress, ...surface }: SurfaceProps): ReactNode {
+  const { MapSurface } = useServices();
+  const myPosition = useMyPosition();
+  const [initialCamera] = useState(camera);
+  function press(position: Position): void {
+    Keyboard.dismiss();
+    onPress(position);
+  }
+  return (
+    <MapSurface
+      {...surface}
+      interactive
+      initialCamera={initialCamera}
+      markers={myPosition ? [...markers, userMarker(myPosition)] : markers}
+      onPress={press}
+      onLongPress={press}
+    />
   );
 }
 

@@ -24,6 +24,11 @@ import { PresentVehicles, SpotReservations } from "./spot-reservations";
 
 const NOWHERE = { lat: null, lng: null };
 
+/** A link lists its vehicles best first. A full spot keeps them all, so that it says why it refuses. */
+function picksThatFit(ids: string, spot: Spot): string[] {
+  return ids.split(",").slice(0, freeSlots(spot) || undefined);
+}
+
 function SpotButtons({ spot, onReserve }: { spot: Spot; onReserve: () => void }): ReactNode {
   const offline = useOffline();
   const takesMore = spot.active && freeSlots(spot) > 0;
@@ -93,10 +98,10 @@ export function SpotDetailScreen(): ReactNode {
           )}
         </Loaded>
       </ScrollBody>
-      {spot && (picking || reserve !== undefined) && (
+      {spot && (picking || (reserve !== undefined && query.data)) && (
         <PickVehiclesSheet
           spot={spot}
-          firstIds={reserve ? String(reserve).split(",") : []}
+          firstIds={reserve ? picksThatFit(String(reserve), spot) : []}
           onClose={closeSheet}
         />
       )}

@@ -22,7 +22,7 @@ import { Column, Row } from "../ui/layout";
 import { LeaveGuard } from "../ui/leave-guard";
 import { FailureNotice } from "../ui/notice";
 import { DetailScreen, ScrollBody } from "../ui/screen";
-import { SwitchRow } from "../ui/switch-row";
+import { OnOffRow } from "../ui/on-off-row";
 import { CentreMap } from "./centre-map";
 import { MapPane } from "./map-pane";
 
@@ -140,7 +140,7 @@ export function SpotEditor({ spot, values }: Props): ReactNode {
             </Column>
           </Row>
           <RowCard>
-            <SwitchRow
+            <OnOffRow
               icon="golf-outline"
               label="Active"
               note={active.value ? "Takes reservations" : "No new reservations"}

@@ -1,7 +1,5 @@
-import type { Position } from "@kerbhound/domain/geo";
 import type { Spot } from "@kerbhound/domain/spot";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
-import { Keyboard } from "react-native";
 
 import { useMyPosition } from "../../lib/location/my-position";
 import {
@@ -13,10 +11,8 @@ import {
   type Size,
 } from "../../lib/map/camera";
 import type { MapSurfaceHandle } from "../../lib/services/map-surface";
-import { useServices } from "../../lib/services/services";
-import { userMarker } from "../map/user-marker";
 import { SquareButton } from "../ui/square-button";
-import { PaneTools } from "./map-pane";
+import { PaneSurface, PaneTools } from "./map-pane";
 import { useSpotShapes } from "./use-spot-layer";
 
 const MOST_LABELS = 60;
@@ -34,14 +30,12 @@ interface Props {
 
 /** The spots alone, at any zoom. */
 export function SpotsMap({ spots, question, size }: Props): ReactNode {
-  const { MapSurface } = useServices();
   const surface = useRef<MapSurfaceHandle>(null);
   const myPosition = useMyPosition();
   const framing = (framed: readonly Spot[]): Camera =>
     cameraFraming(areaAround(framed.map(toWorld)), size, STREET_ZOOM, UNDER_TOOLS);
   const leading = myPosition ? spots.slice(0, FRAMED_AT_FIRST) : spots;
-  const [initialCamera] = useState(() => framing(leading));
-  const [camera, setCamera] = useState(initialCamera);
+  const [camera, setCamera] = useState(() => framing(leading));
   const { markers, circles, openAt } = useSpotShapes(spots, {
     camera,
     size,
@@ -52,23 +46,16 @@ export function SpotsMap({ spots, question, size }: Props): ReactNode {
   const onAsked = useEffectEvent(() => surface.current?.moveTo(framing(leading)));
   useEffect(() => onAsked(), [question]);
 
-  function pressGround(position: Position): void {
-    Keyboard.dismiss();
-    openAt(position);
-  }
-
   return (
     <>
-      <MapSurface
+      <PaneSurface
         ref={surface}
         size={size}
-        initialCamera={initialCamera}
-        interactive
-        markers={myPosition ? [...markers, userMarker(myPosition)] : markers}
+        camera={camera}
+        markers={markers}
         circles={circles}
         onCameraSettled={setCamera}
-        onPress={pressGround}
-        onLongPress={pressGround}
+        onPress={openAt}
       />
       <PaneTools>
         <SquareButton

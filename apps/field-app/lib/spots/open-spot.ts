@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-/** With `reserve`, the spot opens with its Reserve sheet up and those vehicles picked. */
+/** With `reserve`, the spot opens with its Reserve sheet up and as many of them picked as fit. */
 export function openSpot(id: string, { reserve }: { reserve?: readonly string[] } = {}): void {
   router.navigate({
     pathname: "/spots/[id]",

@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The whole row is the switch, since the platform's own is too small for a glove. */
-export function SwitchRow({ on, disabled, onChange, ...words }: Props): ReactNode {
+export function OnOffRow({ on, disabled, onChange, ...words }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Touchable role="switch" aria-checked={on} disabled={disabled} onPress={() => onChange(!on)}>
