@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useMemo, type ReactNode } from "react";
 import { KeyboardAvoidingView, useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { DARK, LIGHT } from "../../lib/theme/palette";
 import { paperTheme } from "../../lib/theme/paper-theme";
@@ -32,7 +33,8 @@ export function ThemedWindow({ children }: { children: ReactNode }): ReactNode {
             behavior="padding"
             style={{ flex: 1, overflow: "hidden", backgroundColor: palette.page }}
           >
-            {children}
+            {/* Measured anew here, so that no room is kept for a home bar that the keyboard covers. */}
+            <SafeAreaProvider>{children}</SafeAreaProvider>
           </KeyboardAvoidingView>
         </ThemeProvider>
       </PaperProvider>

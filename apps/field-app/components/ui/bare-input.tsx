@@ -24,6 +24,8 @@ export function BareInput({ value, onChangeText, style, ...rest }: BareInputProp
         setText({ given: value, shown });
         onChangeText(shown);
       }}
+      // iOS brings a field of several lines above the keyboard only if it does not scroll itself.
+      scrollEnabled={!rest.multiline}
       placeholderTextColor={palette.secondary}
       cursorColor={palette.ink.brand}
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}

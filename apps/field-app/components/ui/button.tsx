@@ -5,7 +5,10 @@ import type { IconName } from "../../lib/theme/look";
 import { RADIUS, TOUCH, TYPE } from "../../lib/theme/metrics";
 import { joinStyles, themedStyles, usePalette } from "../../lib/theme/themed-styles";
 import { Icon } from "./icon";
-import { inkColour, LARGEST_TEXT_SCALE, type Ink } from "./text";
+import { inkColour, type Ink } from "./text";
+
+/** Paper keeps a label to one line, which larger text would cut short beside another button. */
+const LARGEST_LABEL_SCALE = 1.25;
 
 const INKS = {
   primary: "onFill",
@@ -53,7 +56,7 @@ export function Button({
         icon: () => <Icon name={icon ?? "ellipse"} ink={ink} size={18} busy={busy} />,
       })}
       textColor={inkColour(usePalette(), ink)}
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
       style={joinStyles(styles, "button", kind, { grow, unavailable: disabled && kind !== "link" })}
       contentStyle={joinStyles(styles, "content", { large, tight: grow || kind === "link" })}
       labelStyle={[large ? TYPE.cardTitle : styles.label, styles.shrinks]}

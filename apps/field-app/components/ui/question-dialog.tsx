@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
 
 import { RADIUS } from "../../lib/theme/metrics";
 import { themedStyles } from "../../lib/theme/themed-styles";
@@ -29,35 +30,30 @@ export function QuestionDialog({
   const styles = useStyles();
   const danger = confirm.kind === "danger";
   return (
-    <Overlay onClose={onCancel} style={styles.window} panelStyle={styles.panel}>
-      <Column role="alertdialog" aria-modal aria-label={title} gap={8} style={styles.body}>
-        <Emblem
-          icon={danger ? "warning-outline" : "help-outline"}
-          tone={danger ? "danger" : "brand"}
-        />
-        <Text kind="section" role="heading">
-          {title}
-        </Text>
-        <Text ink="secondary" style={styles.message}>
-          {message}
-        </Text>
-        {children}
-        <Button kind="primary" large {...confirm} />
-        <Button label={cancelLabel} large onPress={onCancel} />
-      </Column>
+    <Overlay onClose={onCancel} maxWidth={400} margin={24}>
+      <ScrollView alwaysBounceVertical={false} style={styles.card}>
+        <Column role="alertdialog" aria-modal aria-label={title} gap={8} style={styles.body}>
+          <Emblem
+            icon={danger ? "warning-outline" : "help-outline"}
+            tone={danger ? "danger" : "brand"}
+          />
+          <Text kind="section" role="heading">
+            {title}
+          </Text>
+          <Text ink="secondary" style={styles.message}>
+            {message}
+          </Text>
+          {children}
+          <Button kind="primary" large {...confirm} />
+          <Button label={cancelLabel} large onPress={onCancel} />
+        </Column>
+      </ScrollView>
     </Overlay>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  window: { paddingHorizontal: 24 },
-  panel: {
-    width: "100%",
-    maxWidth: 400,
-    alignSelf: "center",
-    borderRadius: RADIUS.sheet,
-    backgroundColor: palette.card,
-  },
+  card: { flexGrow: 0, borderRadius: RADIUS.sheet, backgroundColor: palette.card },
   body: { padding: 20 },
   message: { marginBottom: 8 },
 }));

@@ -38,7 +38,7 @@ interface Props {
 export function Sheet(props: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Overlay onClose={props.onClose} style={styles.window} panelStyle={styles.panel}>
+    <Overlay onClose={props.onClose} maxWidth={READABLE.maxWidth} style={styles.window}>
       <SheetBody {...props} />
     </Overlay>
   );
@@ -118,7 +118,6 @@ function SheetBody({
 
 const useStyles = themedStyles((palette) => ({
   window: { justifyContent: "flex-end", marginBottom: 0, paddingTop: 40 },
-  panel: { ...READABLE, flexShrink: 1, borderRadius: RADIUS.sheet },
   sheet: {
     flexShrink: 1,
     gap: 12,

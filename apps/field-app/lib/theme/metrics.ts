@@ -7,7 +7,7 @@ export const TOUCH = 48;
 export const RADIUS = { tag: 6, field: 10, button: 12, card: 14, sheet: 18, round: 999 };
 
 /** Keeps lists, forms and sheets readable on a tablet. */
-export const READABLE: ViewStyle = { width: "100%", maxWidth: 640, alignSelf: "center" };
+export const READABLE = { width: "100%", maxWidth: 640, alignSelf: "center" } satisfies ViewStyle;
 /** Only for what floats over the map; cards on a page are flat. */
 export const FLOATING: ViewStyle = { boxShadow: "0 2px 8px rgba(15, 23, 42, 0.14)" };
 
