@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
+
+import appJson from "@kerbhound/field-app/app.json";
+
+import { device, SERVER_URL } from "./device.ts";
+
+async function permission(name) {
+  const granted = device.allows[name] && device.prompts.includes(name);
+  return { granted, status: granted ? "granted" : "denied", canAskAgain: false };
+}
+
+function prompt(name) {
+  device.prompts.push(name);
+  return permission(name);
+}
+
+/** The native halves of Expo's modules, by name. Their JavaScript is the real one. */
+export const EXPO_MODULES = {
+  ExpoCamera: {
+    getCameraPermissionsAsync: () => permission("camera"),
+    requestCameraPermissionsAsync: () => prompt("camera"),
+  },
+  ExpoCrypto: { randomUUID },
+  ExpoLinking: { getLinkingURL: () => device.link },
+  ExpoLocation: {
+    getForegroundPermissionsAsync: () => permission("location"),
+    requestForegroundPermissionsAsync: () => prompt("location"),
+    async watchPositionImplAsync(watchId, { mayShowUserSettingsDialog = true }) {
+      if (device.position) {
+        const coords = { latitude: device.position.lat, longitude: device.position.lng };
+        this.emit("Expo.locationChanged", { watchId, location: { coords } });
+      } else if (mayShowUserSettingsDialog) {
+        device.prompts.push("turn on location");
+        throw new Error("The user left location off");
+      }
+    },
+  },
+  ExpoSecureStore: {
+    getValueWithKeyAsync: async (key) => device.keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value, key) => void device.keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key) => void device.keychain.delete(key),
+  },
+};
+
+export const constants = {
+  executionEnvironment: "bare",
+  expoConfig: { ...appJson.expo, extra: { serverUrl: SERVER_URL } },
+};
+
+export const keyValueStore = {
+  getItemAsync: async (key) => device.database.get(key) ?? null,
+  getAllKeysAsync: async () => [...device.database.keys()],
+  multiRemove: async (keys) => keys.forEach((key) => device.database.delete(key)),
+  // SQLite's calls run on a pool of threads, where a later one can finish first.
+  async setItemAsync(key, value) {
+    await setImmediate();
+    device.database.set(key, value);
+  },
+};
