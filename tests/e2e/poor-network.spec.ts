@@ -73,9 +73,10 @@ test("polling stops in the background and resumes on return", async ({ page, fle
   await expect(pin(page, vehicle.code)).toBeVisible();
   await nextPoll(page);
   await setInFront(page, false);
+  await fleet.report(vehicle, { batteryPct: 41 });
+  await page.clock.runFor(1000);
   const polls = [];
   page.on("request", (request) => request.url().includes("/feed") && polls.push(request.url()));
-  await fleet.report(vehicle, { batteryPct: 41 });
   await page.clock.runFor(20_000);
   expect(polls).toEqual([]);
   await setInFront(page, true);

@@ -3,7 +3,7 @@ import { readCursor, writeCursor } from "./feed-cursor.ts";
 import { decodeRecords, decodeVehicle, type VehicleRecord } from "./feed-decode.ts";
 import type { FeedReply } from "./feed.ts";
 import type { LiveFleet, LiveVehicle } from "./live-fleet.ts";
-import { deriveState } from "./vehicle-state.ts";
+import { deriveState, onlineSince } from "./vehicle-state.ts";
 
 /** So that a record which stays unreadable does not cost the whole fleet at every poll. */
 const REPAIR_PAUSE_MS = 5 * MINUTE_MS;
@@ -33,7 +33,28 @@ function isUnchanged(held: LiveVehicle, sent: LiveVehicle): boolean {
   return true;
 }
 
-/** Walks the held vehicles and the reply's rows together, both being ordered by key. */
+/** The vehicles as time alone has left them. */
+function aged(
+  vehicles: readonly LiveVehicle[],
+  nowMs: number,
+  offlineAfterMin: number,
+): LiveVehicle[] {
+  const onlineSinceMs = onlineSince(nowMs, offlineAfterMin);
+  return vehicles.map((vehicle) => {
+    // Most are available, which only silence can end, so they are spared the whole rule.
+    if (vehicle.state === "available" && vehicle.lastSeenMs! >= onlineSinceMs) return vehicle;
+    const state = deriveState(vehicle, nowMs, offlineAfterMin);
+    return state === vehicle.state ? vehicle : { ...vehicle, state };
+  });
+}
+
+/** Where a key is or belongs. Keys count up from 1, so it is seldom far before `key - 1`. */
+function placeOf(vehicles: readonly LiveVehicle[], key: number): number {
+  let place = Math.min(key - 1, vehicles.length);
+  while (place > 0 && vehicles[place - 1]!.key >= key) place--;
+  return place;
+}
+
 function mergeVehicles(
   held: readonly LiveVehicle[],
   reply: FeedReply,
@@ -43,47 +64,30 @@ function mergeVehicles(
   const { moves, offlineAfterMin } = reply;
   const records = decodeRecords(reply);
   const unreadable = new Set(moves.unreadable);
-  const merged: LiveVehicle[] = [];
+  const isWhole = reply.since === 0;
+  const before = aged(held, nowMs, offlineAfterMin);
+  const merged = isWhole ? [] : before;
   let damaged = records.size < reply.records.keyStep.length;
-  let changed = false;
-  let next = 0;
 
-  /** Passes the vehicles up to a key, which time alone may have changed. */
-  function passUpTo(key: number, keep: boolean): void {
-    let at = next;
-    for (let vehicle = held[at]; vehicle && vehicle.key < key; vehicle = held[++at]) {
-      if (!keep) continue;
-      const state = deriveState(vehicle, nowMs, offlineAfterMin);
-      if (state === vehicle.state) merged.push(vehicle);
-      else {
-        merged.push({ ...vehicle, state });
-        changed = true;
-      }
-    }
-    next = at;
-  }
-
-  const keepsUnnamed = reply.since > 0;
   for (let row = 0, key = 0; row < moves.keyStep.length; row++) {
     key += moves.keyStep[row]!;
-    passUpTo(key, keepsUnnamed);
-    const known = held[next]?.key === key ? held[next] : undefined;
+    const place = placeOf(before, key);
+    const known = before[place]?.key === key ? before[place] : undefined;
     const sentRecord = records.get(key);
     const record = sentRecord ?? known;
     if (!record || unreadable.has(row)) {
       damaged = true;
-      passUpTo(key + 1, sameEpoch);
+      if (known && isWhole && sameEpoch) merged.push(known);
       continue;
     }
     if (known && sentRecord) reconcile(sentRecord, known, sameEpoch);
     const sent = decodeVehicle(record, reply, row, nowMs);
     const vehicle = known && isUnchanged(known, sent) ? known : sent;
-    merged.push(vehicle);
-    if (vehicle !== known) changed = true;
-    if (known) next++;
+    if (isWhole) merged.push(vehicle);
+    else if (known) merged[place] = vehicle;
+    else merged.splice(place, 0, vehicle);
   }
-  passUpTo(Infinity, keepsUnnamed);
-  return { vehicles: changed || merged.length !== held.length ? merged : held, damaged };
+  return { vehicles: heldIfEqual(held, merged), damaged };
 }
 
 /**

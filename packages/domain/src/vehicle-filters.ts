@@ -48,6 +48,8 @@ export function seenBandOf(lastSeenMs: number | null, nowMs: number): SeenBand {
 
 type VehicleTest = (vehicle: LiveVehicle) => boolean;
 
+const isInService: VehicleTest = (vehicle) => vehicle.mode !== "retired";
+
 /** One test made of only the chips that are on, since it runs for every vehicle at every poll. */
 export function filterTest(fleet: LiveFleet, filters: VehicleFilters): VehicleTest {
   const { states, modes, battery, tags, withoutTags, models, seen } = filters;
@@ -55,7 +57,7 @@ export function filterTest(fleet: LiveFleet, filters: VehicleFilters): VehicleTe
     filters.lowBattery && (({ batteryPct }) => isLowBattery(batteryPct, fleet.batteryLowPct)),
     filters.flagged && (({ flags }) => flags.length > 0),
     states.length > 0 && (({ state }) => states.includes(state)),
-    modes.length > 0 ? ({ mode }) => modes.includes(mode) : ({ mode }) => mode !== "retired",
+    modes.length > 0 ? ({ mode }) => modes.includes(mode) : isInService,
     battery &&
       (({ batteryPct }) =>
         batteryPct !== null && batteryPct >= battery.min && batteryPct <= battery.max),
@@ -81,27 +83,20 @@ export interface FilteredFleet {
 
 export function filterFleet(fleet: LiveFleet, filters: VehicleFilters): FilteredFleet {
   const { vehicles, batteryLowPct } = fleet;
-  const passesOtherChips = filterTest(fleet, { ...filters, lowBattery: false, flagged: false });
-  const { lowBattery: onlyLow, flagged: onlyFlagged } = filters;
-  const countsRetired = filters.modes.includes("retired");
-  const matches: LiveVehicle[] = [];
-  let total = vehicles.length;
+  const matches = vehicles.filter(filterTest(fleet, filters));
+  const isWholeFleet = !hasFilters(filters);
+  const counted = filters.modes.includes("retired")
+    ? vehicles
+    : isWholeFleet
+      ? matches
+      : vehicles.filter(isInService);
   let lowBatteryCount = 0;
   let flaggedCount = 0;
-  for (let index = 0; index < vehicles.length; index++) {
-    const vehicle = vehicles[index]!;
-    if (!passesOtherChips(vehicle)) {
-      if (vehicle.mode === "retired" && !countsRetired) total--;
-      continue;
-    }
-    const low = isLowBattery(vehicle.batteryPct, batteryLowPct);
-    const flagged = vehicle.flags.length > 0;
-    if ((onlyLow && !low) || (onlyFlagged && !flagged)) continue;
-    if (low) lowBatteryCount++;
-    if (flagged) flaggedCount++;
-    matches.push(vehicle);
-  }
-  return { matches, total, lowBatteryCount, flaggedCount };
+  matches.forEach(({ batteryPct, flags }) => {
+    if (isLowBattery(batteryPct, batteryLowPct)) lowBatteryCount++;
+    if (flags.length > 0) flaggedCount++;
+  });
+  return { matches, total: counted.length, lowBatteryCount, flaggedCount };
 }
 
 /** How many of the vehicles that pass `filters` have each value. */

@@ -10,12 +10,17 @@ export interface StateFacts {
   heldUntilMs: number | null;
 }
 
+/** A vehicle last seen before this is offline. */
+export function onlineSince(nowMs: number, offlineAfterMin: number): number {
+  return nowMs - offlineAfterMin * MINUTE_MS;
+}
+
 export function isOffline(
   lastSeenMs: number | null,
   nowMs: number,
   offlineAfterMin: number,
 ): boolean {
-  return lastSeenMs === null || nowMs - lastSeenMs > offlineAfterMin * MINUTE_MS;
+  return lastSeenMs === null || lastSeenMs < onlineSince(nowMs, offlineAfterMin);
 }
 
 export function isHeld(heldUntilMs: number | null, nowMs: number): boolean {

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { expect, type Locator, type Page } from "@playwright/test";
 
 type Within = Page | Locator;
@@ -48,8 +50,11 @@ export async function middleOf(target: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** A finger that lifts while moving starts a fling, which swallows the next tap. */
+export const rest = () => sleep(150);
+
 /** Moves one finger through the points, and lifts it when `beforeLifting` is done. */
-export async function trace(page: Page, [first, ...rest], beforeLifting = async () => {}) {
+export async function trace(page: Page, [first, ...rest], beforeLifting = rest) {
   const input = await page.context().newCDPSession(page);
   await input.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [first] });
   for (const point of rest)

@@ -12,8 +12,6 @@ export interface GridCell {
   id: string;
   vehicles: LiveVehicle[];
   lowCount: number;
-  sumX: number;
-  sumY: number;
 }
 
 /** The zoom that markers are laid out for. In half steps, so that a small pinch regroups nothing. */
@@ -48,21 +46,15 @@ export function fillGrid(
     id: `${zoom}/${left + (index % columns)}/${top + Math.floor(index / columns)}`,
     vehicles: [],
     lowCount: 0,
-    sumX: 0,
-    sumY: 0,
   }));
-  for (let index = 0; index < vehicles.length; index++) {
-    const vehicle = vehicles[index]!;
-    const { x, y } = vehicle;
-    const column = x * cellsAcrossWorld - left;
-    if (column < 0 || column >= columns) continue;
-    const row = y * cellsAcrossWorld - top;
-    if (row < 0 || row >= rows) continue;
-    const cell = cells[(row | 0) * columns + (column | 0)]!;
+  vehicles.forEach((vehicle) => {
+    const column = ((vehicle.x * cellsAcrossWorld) | 0) - left;
+    if (column < 0 || column >= columns) return;
+    const row = ((vehicle.y * cellsAcrossWorld) | 0) - top;
+    if (row < 0 || row >= rows) return;
+    const cell = cells[row * columns + column]!;
     cell.vehicles.push(vehicle);
-    cell.sumX += x;
-    cell.sumY += y;
     if (isLowBattery(vehicle.batteryPct, batteryLowPct)) cell.lowCount++;
-  }
+  });
   return cells.filter((cell) => cell.vehicles.length > 0);
 }

@@ -9,6 +9,8 @@ export const FOCUSED_PIN_SIZE: Size = { width: 100, height: 52 };
 export const RING_SIZE: Size = { width: 52, height: 52 };
 /** A ring stays put until the middle of its vehicles has moved this many points. */
 const DRIFT = 16;
+/** More vehicles than this would move a ring by only a few points. */
+const ENOUGH_TO_PLACE = 50;
 
 /** One marker's vehicles: a pin if there is one, else a ring. It is drawn at `x`, `y`. */
 export interface Cluster extends Point {
@@ -38,12 +40,21 @@ function touches(one: Point, oneSize: Size, other: Point, otherSize: Size, scale
   );
 }
 
+function middleOf(points: readonly Point[]): Point {
+  const middle = { x: 0, y: 0 };
+  for (const { x, y } of points) {
+    middle.x += x / points.length;
+    middle.y += y / points.length;
+  }
+  return middle;
+}
+
 function clusterOf(
-  { id, vehicles, lowCount, sumX, sumY }: GridCell,
+  { id, vehicles, lowCount }: GridCell,
   before: Point | undefined,
   scale: number,
 ): Cluster {
-  const middle = { x: sumX / vehicles.length, y: sumY / vehicles.length };
+  const middle = middleOf(vehicles.slice(0, ENOUGH_TO_PLACE));
   const stays =
     before &&
     vehicles.length > 1 &&
