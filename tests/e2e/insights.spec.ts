@@ -1,6 +1,18 @@
+import { DAY_MS, HOUR_MS } from "@kerbhound/domain/durations";
+
 import { analyse, expectOnMap, provoke } from "./support/findings.ts";
-import { expect, test } from "./support/fixtures.ts";
-import { button, heading, pin, question, radio, region, shown, tab } from "./support/screen.ts";
+import { expect, near, test } from "./support/fixtures.ts";
+import {
+  button,
+  dialog,
+  heading,
+  pin,
+  question,
+  radio,
+  region,
+  shown,
+  tab,
+} from "./support/screen.ts";
 
 const card = (page, name?: string) => page.getByRole("article", { name });
 
@@ -119,4 +131,53 @@ test("Create task opens the editor filled in, and the task is at the insight's p
   expect((await fleet.supervisor.get("/tasks")).body.items).toMatchObject([
     { type: "collect", notes: `${title}. ${message}`, lat, lng, vehicleIds },
   ]);
+});
+
+test("a demand gap charts its rides and leads to reserving its spot for the idle vehicles that fit", async ({
+  page,
+  fleet,
+  signIn,
+  stack,
+}) => {
+  const station = near(3000, 0);
+  const idle = await fleet.addVehicles(3);
+  const workhorse = await fleet.addVehicle({ mode: "storage" });
+  const spot = (
+    await fleet.supervisor.post("/spots", {
+      name: "Union Station",
+      ...station,
+      radiusM: 30,
+      capacity: 2,
+      active: true,
+    })
+  ).body;
+  function trip({ deviceId }, agoMs, { lat, lng }) {
+    const at = new Date(Date.now() - agoMs).toISOString();
+    return {
+      id: deviceId + at,
+      deviceId,
+      startedAt: at,
+      endedAt: at,
+      startLat: lat,
+      startLng: lng,
+      distanceKm: 2,
+    };
+  }
+  await fleet.send("trips", [
+    ...idle.map((vehicle) => trip(vehicle, 3.5 * DAY_MS, vehicle)),
+    ...Array.from({ length: 720 }, (_, index) => trip(workhorse, (index * HOUR_MS) / 3, station)),
+  ]);
+  const { title, vehicleIds } = await analyse(stack, fleet, "demand_gap");
+
+  await signIn(fleet.operator, "/insights");
+  await expect(card(page, title).getByRole("img")).toHaveAccessibleName(
+    /^Rides expected: \d from \d\d:00/,
+  );
+  await button(page, /^Reserve Union Station/).tap();
+  await button(dialog(page), /^Reserve 2/).tap();
+  await expect
+    .poll(async () => (await fleet.operator.get(`/spots/${spot.id}`)).body.reservedCount)
+    .toBe(2);
+  const suggested = await Promise.all(vehicleIds.map((id) => fleet.read({ id })));
+  expect(suggested.map(({ state }) => state)).toEqual(["reserved", "reserved", "available"]);
 });
