@@ -50,11 +50,15 @@ test("each tap opens its own insight, and a plain launch opens none", async ({
 }) => {
   await signIn(fleet.operator, "/?push=on");
   await registeredToken(fleet.operator);
-  const earlier = await provoke(stack, fleet, "low_battery_cluster");
-  await notification(page, earlier).tap();
-  await expectOnMap(page, earlier);
-  const later = await provoke(stack, fleet, "misparked");
-  await notification(page, later).tap();
+  async function tapPushOf(kind) {
+    await setInFront(page, false);
+    const insight = await provoke(stack, fleet, kind);
+    await notification(page, insight).tap();
+    await setInFront(page, true);
+    return insight;
+  }
+  await expectOnMap(page, await tapPushOf("low_battery_cluster"));
+  const later = await tapPushOf("misparked");
   await expectOnMap(page, later);
   await expect(tab(page, "Insights, 2")).toBeVisible();
 

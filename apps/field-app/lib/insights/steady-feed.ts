@@ -14,10 +14,12 @@ export function steadyFeed(
 ): SteadyFeed {
   const latestById = new Map(latest.map((insight) => [insight.id, insight]));
   const shownIds = new Set(shown.map(({ id }) => id));
-  const olderFrom = latest.findLastIndex(({ id }) => shownIds.has(id)) + 1 || latest.length;
+  const olderFrom = latest.map(({ id }) => shownIds.has(id)).lastIndexOf(true) + 1 || latest.length;
   const raised = latest.slice(0, olderFrom).filter(({ id }) => !shownIds.has(id));
   // The last cards may only have been pushed on to a page that is not loaded.
-  const judgedTo = hasOlder ? shown.findLastIndex(({ id }) => latestById.has(id)) + 1 : undefined;
+  const judgedTo = hasOlder
+    ? shown.map(({ id }) => latestById.has(id)).lastIndexOf(true) + 1
+    : undefined;
   const closed = shown.slice(0, judgedTo).filter(({ id }) => !latestById.has(id));
   return {
     rows: [...shown.map((card) => latestById.get(card.id) ?? card), ...latest.slice(olderFrom)],
