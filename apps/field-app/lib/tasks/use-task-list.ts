@@ -106,7 +106,7 @@ export function useTaskList(held: readonly Task[], chips: TaskChips, text: strin
     // With no status chosen the list is of work in hand, which includes what is still to be sent.
     const inHand = lists.status.length > 0 ? filters : { ...filters, status: ACTIVE_STATUSES };
     return all.filter((task) => {
-      const place = placeOfTask(task, findVehicle(fleet, task.vehicleIds[0]!));
+      const place = nearMe ? placeOfTask(task, findVehicle(fleet, task.vehicleIds[0]!)) : task;
       return matchesTask(task, task.waiting ? filters : inHand, place);
     });
   };
@@ -119,7 +119,10 @@ export function useTaskList(held: readonly Task[], chips: TaskChips, text: strin
   const rows = useSteadyRows(all, matches, occasion);
   return {
     rows,
-    hiddenCount: search ? passing(NO_CHIPS).filter((task) => !places.has(task)).length : 0,
+    hiddenCount:
+      search && isAnyChipOn(chips)
+        ? passing(NO_CHIPS).filter((task) => !places.has(task)).length
+        : 0,
     older,
     countWith: (other) =>
       other.status.every((status) => isActive({ status })) ? passing(other).length : undefined,
