@@ -100,8 +100,10 @@ export function LeafletSurface({
       <small
         style={{
           position: "absolute",
-          left: 6,
-          bottom: 2,
+          left: 0,
+          bottom: 0,
+          padding: "0 6px 0 10px",
+          background: `${palette.map.land}D9`,
           font: `11px ${FONT.regular}`,
           color: palette.secondary,
           pointerEvents: "none",

@@ -57,5 +57,5 @@ export function MainTabs(): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   label: { fontFamily: FONT.semibold, fontSize: 11, lineHeight: 15 },
-  badge: { fontFamily: FONT.bold, fontSize: 11, color: palette.onFill },
+  badge: { start: 20, end: "auto", fontFamily: FONT.bold, fontSize: 11, color: palette.onFill },
 }));

@@ -90,7 +90,6 @@ export class DevDatabase {
               greatest(last_seen_at, started_at) AS "seenAt", lat, lng
        FROM trips
        JOIN vehicle_telemetry USING (fleet_id, vehicle_id)
-       JOIN vehicles ON vehicles.id = vehicle_id
        WHERE ended_at IS NULL`,
     );
   }
