@@ -2,6 +2,7 @@ import { SECOND_MS } from "@kerbhound/domain/durations";
 import { NestFactory } from "@nestjs/core";
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import compression from "compression";
+import type { RequestHandler } from "express";
 import helmet from "helmet";
 
 import type { Log } from "./common/logging/log.ts";
@@ -26,6 +27,12 @@ const securityHeaders = helmet({
   xXssProtection: false,
 });
 
+/** Else a phone's HTTP cache would keep replies on its disk after sign-out. */
+const neverStored: RequestHandler = (_request, response, next) => {
+  response.setHeader("Cache-Control", "no-store");
+  next();
+};
+
 /** Longer than a load balancer's usual minute, so that it never reuses a closing connection. */
 const KEEP_ALIVE_MS = 75 * SECOND_MS;
 
@@ -43,7 +50,7 @@ export async function startHttpServer(
   });
   app.set("etag", false);
   app.set("trust proxy", settings.TRUST_PROXY);
-  app.use(requestLog(log), securityHeaders, compression());
+  app.use(requestLog(log), securityHeaders, neverStored, compression());
   serveOpenApi(app);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   await app.listen(settings.PORT, settings.HOST);

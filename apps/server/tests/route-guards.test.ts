@@ -37,6 +37,7 @@ describe.each(Object.entries(ROUTES))("%s", (route, [admitted]) => {
     const reply = await (fleet[role] ?? server.stranger).send(method, path, body);
     expect(reply.status, JSON.stringify(reply.body)).toBeLessThan(300);
     expect(reply.body?.rejected ?? []).toEqual([]);
+    expect(reply.headers.get("Cache-Control")).toBe("no-store");
   });
 
   if (admitted.includes("stranger")) return;

@@ -25,7 +25,7 @@ export class FeedController {
     @Res() response: Response,
   ): Promise<void> {
     const gzipped = await this.feed.gzippedReply(fleetId, since);
-    response.type("json").vary("Accept-Encoding").set("Cache-Control", "no-store");
+    response.type("json").vary("Accept-Encoding");
     if (response.req.acceptsEncodings("gzip"))
       response.set("Content-Encoding", "gzip").end(gzipped);
     else response.end(await promisify(gunzip)(gzipped));

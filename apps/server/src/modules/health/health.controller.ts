@@ -1,4 +1,4 @@
-import { Controller, Get, Header } from "@nestjs/common";
+import { Controller, Get } from "@nestjs/common";
 import { z } from "zod";
 
 import { OpenTo } from "../../common/access/access.decorators.ts";
@@ -13,7 +13,6 @@ export class HealthCheckController {
 
   @Get()
   @OpenTo(["anyone"])
-  @Header("Cache-Control", "no-store")
   @Replies("Check that the server and its database answer", healthySchema)
   async check(): Promise<z.infer<typeof healthySchema>> {
     await this.database.ping();
