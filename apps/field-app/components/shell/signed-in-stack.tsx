@@ -29,7 +29,8 @@ export function SignedInStack(): ReactNode {
       <TaskQueueSender />
       <PushSession />
       <Portal.Host>
-        <Stack screenOptions={{ headerShown: false }} />
+        {/* iOS 26 goes back on a swipe from anywhere, which would take a pan from a spot's map. */}
+        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
         <SelectionSheets />
       </Portal.Host>
       <ReceiptBar />

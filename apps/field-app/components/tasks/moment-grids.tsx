@@ -70,7 +70,13 @@ export function DayGrid({ chosen, today, onChoose }: GridProps & { today: TZDate
       </Row>
       <Row gap={0} style={styles.week} aria-hidden>
         {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} kind="caption" ink="secondary" style={[styles.cell, styles.weekday]}>
+          <Text
+            key={weekday}
+            kind="caption"
+            ink="secondary"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.cell, styles.weekday]}
+          >
             {weekday}
           </Text>
         ))}
