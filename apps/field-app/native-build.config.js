@@ -14,7 +14,7 @@ function refuseWithout(names, platform) {
     const missing = names.filter((name) => !process.env[name]?.trim());
     if (missing.length > 0)
       throw new Error(
-        `An ${platform} build needs ${missing.join(" and ")}: see docs/phone-build.md`,
+        `An ${platform} build needs ${missing.join(" and ")}: set in .env, then run "expo prebuild --clean"`,
       );
     return config;
   };
