@@ -4,6 +4,10 @@ import { createStore, delMany, get, keys, set } from "idb-keyval";
 const TOKEN_KEY = "kerbhound.token";
 const table = createStore("kerbhound", "values");
 
+export function hasStoredToken(): boolean {
+  return TOKEN_KEY in localStorage;
+}
+
 export const browserTokenStore: TokenStore = {
   read: async () => localStorage.getItem(TOKEN_KEY),
   write: async (token) => localStorage.setItem(TOKEN_KEY, token),

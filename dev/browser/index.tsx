@@ -15,6 +15,7 @@ import { browserTokenStore, indexedStorage } from "./browser-stores";
 import { devChoice } from "./dev-choice";
 import { devLocation } from "./dev-location";
 import { Desk, isDesk } from "./frame/desk";
+import { LoginHint } from "./frame/login-hint";
 import { MailNotification } from "./frame/mail-notification";
 import { LeafletSurface } from "./map/leaflet-surface";
 import { ScriptedScanner } from "./scripted-scanner";
@@ -45,6 +46,7 @@ function AppInBrowser(): ReactNode {
     <>
       <KerbhoundRoot services={services} />
       <PushNotification channel={push} />
+      <LoginHint />
       <MailNotification />
     </>
   );

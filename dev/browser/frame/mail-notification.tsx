@@ -3,6 +3,7 @@ import { Icon } from "@kerbhound/field-app/components/ui/icon";
 import { useSessionStore } from "@kerbhound/field-app/lib/session/session-store";
 import { useState, type ReactNode } from "react";
 
+import { copyText } from "./copy-text";
 import { useInbox } from "./use-inbox";
 
 function NewestMail({ to }: { to: string }): ReactNode {
@@ -14,7 +15,7 @@ function NewestMail({ to }: { to: string }): ReactNode {
       icon={<Icon name="mail" size={28} ink="info" />}
       title={mail.subject}
       body="Dev inbox · tap to copy"
-      onPress={() => void navigator.clipboard.writeText(mail.code ?? "").catch(() => {})}
+      onPress={() => copyText(mail.code ?? "")}
       onDismiss={() => setDismissedId(mail.id)}
     />
   );

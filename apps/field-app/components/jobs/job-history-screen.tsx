@@ -12,7 +12,7 @@ import {
 } from "../../lib/jobs/job-wording";
 import { openJob } from "../../lib/jobs/open-job";
 import { useJobHistory, useJobSubject } from "../../lib/jobs/use-jobs";
-import { Badge } from "../ui/badge";
+import { useMe } from "../../lib/session/use-me";
 import { BlankSlate } from "../ui/blank-slate";
 import { CardSlice } from "../ui/card";
 import { FactRow } from "../ui/fact-row";
@@ -36,11 +36,14 @@ const JobRow = memo(function JobRow({ job }: { job: BulkJob }): ReactNode {
     <FactRow
       icon={job.undoOf ? "arrow-undo-outline" : iconOfWork(job)}
       label={describeJob(job, useJobSubject(job.vehicleIds))}
-      note={dotted(moment(job.createdAt), job.operatorName)}
+      note={dotted(
+        moment(job.createdAt),
+        useMe().operator.id !== job.operatorId && job.operatorName,
+      )}
       onPress={() => openJob(job)}
-    >
-      <Badge label={`${groups[leading].length} ${leading}`} tone={RESULT_LOOKS[leading].tone} />
-    </FactRow>
+      value={`${groups[leading].length} ${leading}`}
+      ink={RESULT_LOOKS[leading].tone}
+    />
   );
 });
 

@@ -1,14 +1,14 @@
 import { isPlaced, type Position } from "@kerbhound/domain/geo";
 import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
-import { useIsFocused } from "expo-router";
-import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { memo, useMemo, useRef, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 
 import { useOffline } from "../../lib/backend/connection-store";
 import { useMyPosition } from "../../lib/location/my-position";
-import { cameraFraming, toWorld, type Camera, type Cover, type Size } from "../../lib/map/camera";
+import { toWorld, type Camera, type Cover, type Size } from "../../lib/map/camera";
 import { clusterAt, createClusterer } from "../../lib/map/clusters";
 import { closePeek, useMapStore, type Spotlight } from "../../lib/map/map-store";
+import { useFlights } from "../../lib/map/use-flights";
 import { toggleSelected, useSelectedIds } from "../../lib/selection/selection-store";
 import type { MapSurfaceHandle } from "../../lib/services/map-surface";
 import { useServices } from "../../lib/services/services";
@@ -60,14 +60,7 @@ export const FleetMap = memo(function FleetMap({
   const spots = useSpotLayer(camera, size, vehicleMarkers);
   const { warning } = usePalette().ink;
 
-  const inView = useIsFocused();
-  const flight = useMapStore((state) => (inView ? state.flight : null));
-  useEffect(() => {
-    if (!flight) return;
-    const framing = cameraFraming(flight.area, size, flight.maxZoom, cover);
-    surface.current?.moveTo({ ...framing, zoom: Math.max(framing.zoom, flight.minZoom ?? 0) });
-    useMapStore.setState({ flight: null });
-  }, [flight, size, cover]);
+  useFlights(surface, size, cover, pinned);
 
   function pressGround(position: Position): void {
     // A press that puts a card or the keyboard away is meant for nothing else.

@@ -1,5 +1,5 @@
 import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -23,6 +23,9 @@ import { MapCard } from "./map-card";
 import { MapHeader } from "./map-header";
 import { MapTools } from "./map-tools";
 import { PileSheet } from "./pile-sheet";
+
+const HEADER_HEIGHT = 150;
+const TOOLS_HEIGHT = 110;
 
 function measure({
   nativeEvent: {
@@ -49,9 +52,10 @@ export function MapScreen(): ReactNode {
   const fleet = query.data;
   const filtered = useFilteredFleet(fleet);
   const { camera, size, focusedId, pileIds, lassoOn, spotlight } = useMapStore();
+  const [footHeight, setFootHeight] = useState(0);
   const cover = useMemo(
-    () => ({ top: top + 150, bottom: spotlight ? 280 : 110 }),
-    [top, spotlight],
+    () => ({ top: top + HEADER_HEIGHT, bottom: Math.max(footHeight, TOOLS_HEIGHT) }),
+    [top, footHeight],
   );
   const matches = spotlight?.vehicleIds
     ? findVehicles(fleet, spotlight.vehicleIds)
@@ -87,21 +91,26 @@ export function MapScreen(): ReactNode {
         />
       )}
       <View style={styles.foot}>
-        <View style={styles.floaters}>
-          {view && <MapTools vehicles={matches} lassoOn={lassoOn} />}
-          {!fleet && <NotLoaded query={query} rows={2} />}
-          {view && lassoOn ? (
-            <LassoCard
-              inView={matches.filter((vehicle) => isInArea(vehicle, view.area))}
-              onPick={finishLasso}
-            />
-          ) : (
-            fleet && <MapCard fleet={fleet} shown={matches} focused={focused} />
-          )}
+        {view && <MapTools vehicles={focused ? null : matches} lassoOn={lassoOn} />}
+        <View
+          style={styles.clear}
+          onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+        >
+          <View style={[styles.clear, styles.cards]}>
+            {!fleet && <NotLoaded query={query} rows={2} />}
+            {view && lassoOn ? (
+              <LassoCard
+                inView={matches.filter((vehicle) => isInArea(vehicle, view.area))}
+                onPick={finishLasso}
+              />
+            ) : (
+              fleet && <MapCard fleet={fleet} shown={matches} focused={focused} />
+            )}
+          </View>
+          <SelectionBar
+            onBack={focused || lassoOn ? closePeek : spotlight ? closeSpotlight : undefined}
+          />
         </View>
-        <SelectionBar
-          onBack={focused || lassoOn ? closePeek : spotlight ? closeSpotlight : undefined}
-        />
       </View>
       <View style={[StyleSheet.absoluteFill, styles.head, { paddingTop: top + 12 }]}>
         <MapHeader filtered={{ ...filtered, matches }} chipsApply={!spotlight?.vehicleIds} />
@@ -115,5 +124,6 @@ const useStyles = themedStyles((palette) => ({
   ground: { flex: 1, backgroundColor: palette.map.land, userSelect: "none" },
   head: { paddingBottom: 84, pointerEvents: "box-none" },
   foot: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
-  floaters: { gap: 8, padding: 12, pointerEvents: "box-none" },
+  clear: { pointerEvents: "box-none" },
+  cards: { padding: 12 },
 }));

@@ -9,6 +9,7 @@ import { STREET_ZOOM, toWorld } from "../../lib/map/camera";
 import { fleetArea } from "../../lib/map/fleet-area";
 import { flyTo, toggleLasso, useMapStore } from "../../lib/map/map-store";
 import { showReceipt } from "../../lib/receipts/receipt-store";
+import { GUTTER } from "../../lib/theme/metrics";
 import { usePalette } from "../../lib/theme/themed-styles";
 import { Column } from "../ui/layout";
 import { SquareButton } from "../ui/square-button";
@@ -41,23 +42,26 @@ export function MapTools({
   vehicles,
   lassoOn,
 }: {
-  vehicles: readonly LiveVehicle[];
+  /** What "Show all" frames. Null hides it, for a small screen has no room above a peek card. */
+  vehicles: readonly LiveVehicle[] | null;
   lassoOn: boolean;
 }): ReactNode {
   const granted = useLocationGranted();
   function frameVehicles(): void {
-    const area = fleetArea(vehicles.filter(isPlaced));
+    const area = vehicles && fleetArea(vehicles.filter(isPlaced));
     if (area) useMapStore.setState({ flight: { area, maxZoom: STREET_ZOOM } });
   }
   return (
     <Column gap={8} style={styles.tools}>
-      <SquareButton
-        name="Show all vehicles"
-        icon="expand-outline"
-        kind="floating"
-        disabled={vehicles.length === 0}
-        onPress={frameVehicles}
-      />
+      {vehicles && (
+        <SquareButton
+          name="Show all vehicles"
+          icon="expand-outline"
+          kind="floating"
+          disabled={vehicles.length === 0}
+          onPress={frameVehicles}
+        />
+      )}
       <SquareButton
         name="Lasso"
         icon={<LassoIcon on={lassoOn} />}
@@ -78,5 +82,5 @@ export function MapTools({
 }
 
 const styles = StyleSheet.create({
-  tools: { alignSelf: "flex-end", marginRight: 4, marginBottom: 6 },
+  tools: { alignSelf: "flex-end", marginRight: GUTTER },
 });

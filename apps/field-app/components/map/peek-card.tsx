@@ -26,15 +26,19 @@ import { FloatingCard } from "./floating-card";
 function PeekFacts({ vehicle }: { vehicle: LiveVehicle }): ReactNode {
   const away = useDistanceAway(vehicle);
   const age = useAge(vehicle.lastSeenMs);
+  // Always two lines, so that the ticking age cannot change the card's height.
   return (
-    <Text kind="label" ink="secondary">
-      {dotted(
-        vehicle.model,
-        MODE_LOOKS[vehicle.mode].label,
-        isPlaced(vehicle) ? away && `${away} away` : "No GPS fix",
-        age ? `seen ${age}` : "Never seen",
-      )}
-    </Text>
+    <Column grow gap={2}>
+      <Text kind="label" ink="secondary" numberOfLines={1}>
+        {dotted(vehicle.model, MODE_LOOKS[vehicle.mode].label)}
+      </Text>
+      <Text kind="label" ink="secondary" numberOfLines={1}>
+        {dotted(
+          isPlaced(vehicle) ? away && `${away} away` : "No GPS fix",
+          age ? `Seen ${age}` : "Never seen",
+        )}
+      </Text>
+    </Column>
   );
 }
 
@@ -61,15 +65,7 @@ export const PeekCard = memo(function PeekCard({
         <SquareButton name="Close card" icon="close-outline" kind="bare" onPress={closePeek} />
       </Row>
       <Row>
-        <Column grow gap={8}>
-          <PeekFacts vehicle={vehicle} />
-          {vehicle.flags.length + vehicle.tags.length > 0 && (
-            <Row wrap gap={6}>
-              <FlagBadges flags={vehicle.flags} />
-              <TagLabels tags={vehicle.tags} most={3} />
-            </Row>
-          )}
-        </Column>
+        <PeekFacts vehicle={vehicle} />
         {granted && isPlaced(vehicle) && (
           <SquareButton
             name="Navigate"
@@ -79,6 +75,12 @@ export const PeekCard = memo(function PeekCard({
           />
         )}
       </Row>
+      {vehicle.flags.length + vehicle.tags.length > 0 && (
+        <Row wrap gap={6}>
+          <FlagBadges flags={vehicle.flags} />
+          <TagLabels tags={vehicle.tags} most={Math.max(0, 3 - 2 * vehicle.flags.length)} />
+        </Row>
+      )}
       <OnTheWay vehicleId={vehicle.id} />
       {hidden && (
         <Notice

@@ -8,7 +8,7 @@ import { useListedFleet } from "../../lib/filters/use-listed-fleet";
 import { useFleetQuery } from "../../lib/fleet/use-live-fleet";
 import { useStaleness } from "../../lib/fleet/use-staleness";
 import { useVehicleSearch } from "../../lib/fleet/use-vehicle-search";
-import { countOf, dotted, formatCount } from "../../lib/format/quantities";
+import { countOf, formatCount } from "../../lib/format/quantities";
 import { FilterChips } from "../filters/filter-chips";
 import { MissingCodes } from "../search/missing-codes";
 import { VehicleSearchBox } from "../search/vehicle-search-box";
@@ -52,11 +52,7 @@ function VehicleList({ fleet, query }: { fleet: LiveFleet; query: Loadable<unkno
       : `${formatCount(matches.length)} of ${formatCount(total)} match`;
 
   return (
-    <TabScreen
-      title="Vehicles"
-      subtitle={dotted(count, useStaleness(fleet))}
-      actions={historyButton}
-    >
+    <TabScreen title="Vehicles" subtitle={useStaleness(fleet) ?? count} actions={historyButton}>
       <Toolbar>
         <RefreshFailure query={query} />
         <VehicleSearchBox value={text} onChangeText={setText} />

@@ -22,7 +22,7 @@ export function TagLabels({ tags, most }: { tags: readonly string[]; most: numbe
       {tags.slice(0, most).map((tag) => (
         <TagLabel key={tag} tag={tag} />
       ))}
-      {tags.length > most && <TagLabel tag={`+${tags.length - most}`} />}
+      {tags.length > most && most > 0 && <TagLabel tag={`+${tags.length - most}`} />}
     </>
   );
 }

@@ -1,0 +1,42 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+const CONTROLS =
+  "button, a, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]";
+
+/** Runs in the page. */
+function layoutFaults(controls: HTMLElement[]) {
+  const inView = (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]");
+  const small = controls
+    .filter(
+      (control) => inView(control) && Math.min(control.offsetWidth, control.offsetHeight) < 48,
+    )
+    .map((control) => `Under 48 points: ${control.ariaLabel ?? control.textContent}`);
+  const raw =
+    document.body.innerText.match(
+      /\b[a-z]+_[a-z_]+\b|\d{4}-\d\d-\d\dT|[\da-f]{8}-[\da-f]{4}-(?!\S*@)|undefined|NaN/g,
+    ) ?? [];
+  return [...small, ...raw.map((text) => `Not worded for people: ${text}`)];
+}
+
+/** What is on screen has no serious axe finding in light or dark, no small target and no raw value. */
+export async function expectAccessible(page: Page, name: string) {
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  const faults = await page.locator(CONTROLS).evaluateAll(layoutFaults);
+  for (const colorScheme of ["dark", "light"] as const) {
+    await page.emulateMedia({ colorScheme });
+    const axe = new AxeBuilder({ page }).setLegacyMode();
+    const { violations } = await (
+      colorScheme === "dark" ? axe.withRules("color-contrast") : axe
+    ).analyze();
+    for (const { id, impact, nodes } of violations) {
+      if (impact === "serious" || impact === "critical")
+        faults.push(`${id} (${colorScheme}): ${nodes[0].html.slice(0, 300)}`);
+    }
+    if (process.env.SCREENSHOT_DIR)
+      await page.screenshot({
+        path: `${process.env.SCREENSHOT_DIR}/${page.viewportSize().width}-${colorScheme}-${name}.png`,
+      });
+  }
+  expect.soft(faults, name).toEqual([]);
+}
