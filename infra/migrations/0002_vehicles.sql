@@ -61,7 +61,7 @@ CREATE TABLE vehicle_telemetry (
   firmware text,
   -- Copies from `vehicles`, so that a report finds its row without a join.
   device_id text COLLATE "C" NOT NULL,
-  device_fitted_at timestamptz,
+  device_fitted_at timestamptz(3),
   PRIMARY KEY (fleet_id, vehicle_id),
   UNIQUE (device_id, fleet_id),
   FOREIGN KEY (fleet_id, vehicle_id) REFERENCES vehicles

@@ -3,11 +3,15 @@ import { GatewayBatch } from "@kerbhound/domain/gateway-batch";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
+import { Postgres } from "../src/common/database/postgres.ts";
 import { FleetWriter } from "../src/common/fleet-writes/fleet-writer.ts";
 import { ReportIntakeService } from "../src/modules/telemetry/report-intake.service.ts";
 import { anyDelivery } from "./support/any-delivery.ts";
 import { createStockedFleet, LOOP, minutesAgo } from "./support/stocked-fleet.ts";
 import { startTestServer } from "./support/test-server.ts";
+
+const WAITING_FOR_A_LOCK =
+  "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
 
 const server = await startTestServer();
 const silentFleet = (count = 1) => createStockedFleet(server, count, { silent: true });
@@ -148,11 +152,37 @@ test("batches that wait share one write, and each is told of its own faults", as
     (number) => new GatewayBatch(REPORT_RULES, [{ deviceId: `d${number}`, batteryPct: number }]),
   );
   const nextStamp = () => server.app.get(FleetWriter).write(fleet.id, "routine", async (at) => at);
-  const before = await nextStamp();
-  await Promise.all(batches.map((one) => server.app.get(ReportIntakeService).take(fleet.id, one)));
+  const take = (batch) => server.app.get(ReportIntakeService).take(fleet.id, batch);
+  const [before] = await Promise.all([nextStamp(), ...batches.map(take)]);
   expect(await nextStamp()).toBe(before + 2);
   expect(batches.map((batch) => batch.receipt().accepted)).toEqual([1, 1, 1, 0]);
   expect((await fleet.list()).map(({ batteryPct }) => batteryPct)).toEqual([1, 2, 3]);
+});
+
+test("a write that waited for another instance builds on its readings, under a later stamp", async () => {
+  const fleet = await silentFleet();
+  const other = await server.addInstance();
+  let sent;
+  const earlierStamp = await other.app
+    .get(FleetWriter)
+    .write(fleet.id, "routine", async (stamp) => {
+      sent = fleet.push("reports", [
+        { deviceId: "d1", at: minutesAgo(2), ...LOOP, batteryPct: 55 },
+      ]);
+      await expect.poll(() => server.sql(WAITING_FOR_A_LOCK)).toHaveLength(1);
+      await other.app
+        .get(Postgres)
+        .rows(
+          "UPDATE vehicle_telemetry SET stamp = $2, battery_pct = 40, battery_at = now() WHERE fleet_id = $1",
+          [fleet.id, stamp],
+        );
+      return stamp;
+    });
+  expect(await sent).toEqual({ accepted: 1, rejected: [] });
+  expect(await fleet.list()).toMatchObject([{ ...LOOP, batteryPct: 40 }]);
+  expect(
+    await server.sql("SELECT stamp::int FROM vehicle_telemetry WHERE fleet_id = $1", [fleet.id]),
+  ).toEqual([{ stamp: earlierStamp + 1 }]);
 });
 
 test("any order, split and repetition of reports gives what they would in time order", async () => {

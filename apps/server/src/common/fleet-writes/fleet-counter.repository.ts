@@ -2,7 +2,7 @@ import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../database/postgres.ts";
 
-const NEXT_STAMP = {
+export const NEXT_STAMP = {
   name: "next-stamp",
   text: "UPDATE fleet_counters SET stamp = stamp + 1 WHERE fleet_id = $1 RETURNING stamp",
 };

@@ -56,11 +56,25 @@ export class FleetWriter {
   }
 
   /** Waits for the fleet's turn, then opens a transaction in which `write` can be called. */
-  async inTurn<Result>(
+  inTurn<Result>(
     fleetId: string,
     priority: WritePriority,
     work: () => Promise<Result>,
     items: number = 0,
+  ): Promise<Result> {
+    return this.inBareTurn(fleetId, priority, () => this.postgres.transaction(work), items);
+  }
+
+  /**
+   * A turn with no transaction, for a statement that takes `NEXT_STAMP` itself: one round trip in
+   * place of four. It may wait for the counter after its snapshot is taken, so it can rely only on
+   * the rows that it updates, which PostgreSQL reads again.
+   */
+  async inBareTurn<Result>(
+    fleetId: string,
+    priority: WritePriority,
+    work: () => Promise<Result>,
+    items: number,
   ): Promise<Result> {
     const { queue, waitingItems } = this.laneOf(fleetId);
     const weight = Math.max(items, LEAST_ITEMS_A_WRITE);
@@ -71,7 +85,7 @@ export class FleetWriter {
     // Unbound, the work would run in the async context of the writer before it.
     const takeTurn = AsyncResource.bind(() => {
       waitingItems[priority] -= weight;
-      return this.postgres.transaction(work);
+      return work();
     });
     return queue.add(takeTurn, { priority: PRIORITIES[priority] });
   }

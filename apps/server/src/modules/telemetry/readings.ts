@@ -1,13 +1,15 @@
 import type { DeviceReport } from "@kerbhound/domain/gateway";
 
+import type { BinaryType } from "../../common/database/binary-array.ts";
+
 interface ReadingColumn {
   field: Exclude<keyof DeviceReport, "deviceId" | "at">;
   name: string;
-  type: string;
+  type: BinaryType | "text";
 }
 
 /** Values that are reported together, and the column that dates them. */
-export interface Reading {
+interface Reading {
   time: string;
   columns: [ReadingColumn, ...ReadingColumn[]];
 }

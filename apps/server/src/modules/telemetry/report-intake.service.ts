@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from "node:timers/promises";
+import { setImmediate } from "node:timers/promises";
 
 import { DEVICE_FAULTS, type DeviceReport } from "@kerbhound/domain/gateway";
 import { MAX_BATCH_ITEMS, type GatewayBatch } from "@kerbhound/domain/gateway-batch";
@@ -6,8 +6,6 @@ import { Injectable } from "@nestjs/common";
 
 import { FleetWriter } from "../../common/fleet-writes/fleet-writer.ts";
 import { ReportsRepository, type DatedReport, type SkippedDevice } from "./reports.repository.ts";
-
-const HEAD_START_MS = 2;
 
 interface WaitingReport extends DatedReport {
   batch: GatewayBatch<DeviceReport>;
@@ -18,12 +16,13 @@ interface WaitingReport extends DatedReport {
 interface Pile {
   byDevice: Map<string, WaitingReport[]>;
   size: number;
-  committed: Promise<void>;
+  committed?: Promise<void>;
 }
 
 /** Rejects the reports that cannot be the vehicle's, and gives the rest. */
 function sift(run: WaitingReport[], { fittedAt }: SkippedDevice): WaitingReport[] {
   return run.filter(({ atMs, batch, index }) => {
+    if (!batch.items.has(index)) return false;
     if (fittedAt === null) batch.reject(index, "deviceId", DEVICE_FAULTS.unknown);
     else if (atMs < Date.parse(fittedAt)) batch.reject(index, "at", DEVICE_FAULTS.beforeFitting);
     return batch.items.has(index);
@@ -54,34 +53,38 @@ export class ReportIntakeService {
       if (run) run.push(waiting);
       else pile.byDevice.set(report.deviceId, [waiting]);
     }
-    await pile.committed;
+    await (pile.committed ??= this.storeInTurn(fleetId, pile));
     // Answers bring more batches. With the next write sent first, they are parsed while it runs.
-    if (this.openPiles.has(fleetId)) await sleep(HEAD_START_MS);
+    await setImmediate();
   }
 
   private openPile(fleetId: string): Pile {
-    const byDevice: Pile["byDevice"] = new Map();
-    const close = (): void => {
-      if (this.openPiles.get(fleetId)?.byDevice === byDevice) this.openPiles.delete(fleetId);
-    };
-    const closeAndStore = (stamp: number): Promise<void> => {
-      close();
-      return this.store(fleetId, stamp, byDevice);
-    };
-    const written = this.writer.write(fleetId, "routine", closeAndStore, MAX_BATCH_ITEMS);
-    const pile = { byDevice, size: 0, committed: written.finally(close) };
+    const pile: Pile = { byDevice: new Map(), size: 0 };
     this.openPiles.set(fleetId, pile);
     return pile;
   }
 
-  private async store(fleetId: string, stamp: number, byDevice: Pile["byDevice"]): Promise<void> {
-    const runs = [...byDevice.values()];
+  private storeInTurn(fleetId: string, pile: Pile): Promise<void> {
+    const close = (): void => {
+      if (this.openPiles.get(fleetId) === pile) this.openPiles.delete(fleetId);
+    };
+    const closeAndStore = (): Promise<void> => {
+      close();
+      return this.store(fleetId, pile.byDevice);
+    };
+    return this.writer
+      .inBareTurn(fleetId, "routine", closeAndStore, MAX_BATCH_ITEMS)
+      .finally(close);
+  }
+
+  private async store(fleetId: string, byDevice: Pile["byDevice"]): Promise<void> {
+    let runs = [...byDevice.values()];
     // The sort is stable, so of two reports with one time, the later to arrive wins.
     for (const run of runs) run.sort((left, right) => left.atMs - right.atMs);
-    const skipped = await this.reports.store(fleetId, stamp, runs);
-    const sinceFitting = skipped
-      .map((device) => sift(byDevice.get(device.deviceId)!, device))
-      .filter((run) => run.length > 0);
-    if (sinceFitting.length > 0) await this.reports.store(fleetId, stamp, sinceFitting);
+    while (runs.length > 0) {
+      runs = (await this.reports.store(fleetId, runs))
+        .map((skipped) => sift(byDevice.get(skipped.deviceId)!, skipped))
+        .filter((run) => run.length > 0);
+    }
   }
 }

@@ -1,8 +1,10 @@
 import type { DeviceReport } from "@kerbhound/domain/gateway";
 import { Injectable } from "@nestjs/common";
 
+import { binaryArray } from "../../common/database/binary-array.ts";
 import { Postgres } from "../../common/database/postgres.ts";
 import { unplanned } from "../../common/database/unplanned.ts";
+import { NEXT_STAMP } from "../../common/fleet-writes/fleet-counter.repository.ts";
 import { READINGS } from "./readings.ts";
 
 export interface DatedReport {
@@ -16,53 +18,66 @@ export interface SkippedDevice {
   fittedAt: string | null;
 }
 
-interface InputColumn {
-  name: string;
-  type: string;
-  cells: unknown[];
-}
+/** The columns of the table that is sent, which has a row for each device. */
+const SENT_COLUMNS = [
+  { name: "device_id", type: "text" } as const,
+  ...["first_at", "last_at", ...READINGS.map(({ time }) => time)].map(
+    (name) => ({ name, type: "timestamptz" }) as const,
+  ),
+  ...READINGS.flatMap(({ columns }) => columns),
+];
 
-/** Numbers and booleans read the same in JSON, which is written far faster than pg quotes them. */
-function asParameter({ type, cells }: InputColumn): unknown {
-  return type === "text" ? cells : `{${JSON.stringify(cells).slice(1, -1)}}`;
-}
+const SENT_ROWS = SENT_COLUMNS.map(
+  ({ name, type }, at) => `unnest(${unplanned(at + 2, `${type}[]`)}) AS ${name}`,
+);
 
-function asTime(msColumn: string): string {
-  return `to_timestamp(r.${msColumn}::float8 / 1000)`;
-}
+const KEEP_NEWEST_READINGS = READINGS.flatMap(({ time, columns }) => {
+  const readAt = `coalesce(r.${time}, r.last_at)`;
+  const isOld = `r.${columns[0].name} IS NULL OR ${readAt} < t.${time}`;
+  const assign = (name: string, value: string): string =>
+    `${name} = CASE WHEN ${isOld} THEN t.${name} ELSE ${value} END`;
+  return [assign(time, readAt), ...columns.map(({ name }) => assign(name, `r.${name}`))];
+});
 
-/** A row a device, with the newest of each reading. A column with nothing to say is left out. */
-function tabulate(runs: DatedReport[][]): { inputs: InputColumn[]; assignments: string[] } {
+const STORE_REPORTS = {
+  name: "store-reports",
+  text: `
+    WITH counter AS (${NEXT_STAMP.text}), stored AS (
+      UPDATE vehicle_telemetry t SET stamp = (SELECT stamp FROM counter),
+        ${KEEP_NEWEST_READINGS.join()},
+        first_seen_at = least(t.first_seen_at, r.first_at),
+        last_seen_at = greatest(t.last_seen_at, r.last_at)
+      FROM (SELECT ${SENT_ROWS.join()}) r
+      WHERE t.fleet_id = ${unplanned(1, "uuid")} AND t.device_id = r.device_id
+        AND (r.first_at < t.device_fitted_at) IS NOT TRUE
+      RETURNING r.device_id
+    )
+    SELECT skipped.id AS "deviceId", (
+      SELECT device_fitted_at FROM vehicle_telemetry
+      WHERE fleet_id = ${unplanned(1, "uuid")} AND device_id = skipped.id
+    ) AS "fittedAt"
+    FROM (SELECT unnest(${unplanned(2, "text[]")}) EXCEPT SELECT device_id FROM stored) AS skipped(id)
+    WHERE (SELECT count(*) FROM stored) < cardinality($2::text[])`,
+};
+
+/** The newest of each reading, by column. Most columns have nothing to say, and are left out. */
+function tabulate(runs: DatedReport[][]): Record<string, unknown[]> {
   const lastMs = runs.map((run) => run.at(-1)!.atMs);
-  const inputs: InputColumn[] = [
-    { name: "device_id", type: "text", cells: runs.map((run) => run[0]!.report.deviceId) },
-    { name: "first_ms", type: "int8", cells: runs.map((run) => run[0]!.atMs) },
-    { name: "last_ms", type: "int8", cells: lastMs },
-  ];
-  const assignments = [
-    `first_seen_at = least(t.first_seen_at, ${asTime("first_ms")})`,
-    `last_seen_at = greatest(t.last_seen_at, ${asTime("last_ms")})`,
-  ];
-
+  const table: Record<string, unknown[]> = {
+    device_id: runs.map((run) => run[0]!.report.deviceId),
+    first_at: runs.map((run) => run[0]!.atMs),
+    last_at: lastMs,
+  };
   for (const { time, columns } of READINGS) {
-    const [lead] = columns;
-    const newest = runs.map((run) => run.findLast(({ report }) => report[lead.field] != null));
+    const lead = columns[0].field;
+    const hasReading = ({ report }: DatedReport): boolean => report[lead] != null;
+    const newest = runs.map((run) => run.findLast(hasReading));
     if (!newest.some(Boolean)) continue;
+    for (const { field, name } of columns) table[name] = newest.map((one) => one?.report[field]);
     const hasOwnTimes = newest.some((one, row) => one && one.atMs !== lastMs[row]);
-    if (hasOwnTimes)
-      inputs.push({ name: time, type: "int8", cells: newest.map((one) => one?.atMs) });
-
-    const readAt = asTime(hasOwnTimes ? time : "last_ms");
-    const isNews = `r.${lead.name} IS NOT NULL AND (${readAt} < t.${time}) IS NOT TRUE`;
-    const assign = (name: string, value: string): number =>
-      assignments.push(`${name} = CASE WHEN ${isNews} THEN ${value} ELSE t.${name} END`);
-    assign(time, readAt);
-    for (const { field, name, type } of columns) {
-      inputs.push({ name, type, cells: newest.map((one) => one?.report[field]) });
-      assign(name, `r.${name}`);
-    }
+    if (hasOwnTimes) table[time] = newest.map((one) => one?.atMs);
   }
-  return { inputs, assignments };
+  return table;
 }
 
 @Injectable()
@@ -73,23 +88,13 @@ export class ReportsRepository {
    * Stores the newest value of each reading, in one UPDATE. Each run is one device's reports,
    * oldest first. A run is skipped whole if its device is unknown, or was fitted after it began.
    */
-  store(fleetId: string, stamp: number, runs: DatedReport[][]): Promise<SkippedDevice[]> {
-    const { inputs, assignments } = tabulate(runs);
-    const arrays = inputs.map(({ type }, at) => unplanned(at + 3, `${type}[]`));
-    return this.postgres.rows<SkippedDevice>(
-      `WITH stored AS (
-         UPDATE vehicle_telemetry t SET stamp = $2, ${assignments.join()}
-         FROM unnest(${arrays.join()}) AS r(${inputs.map(({ name }) => name).join()})
-         WHERE t.fleet_id = ${unplanned(1, "uuid")} AND t.device_id = r.device_id
-           AND (${asTime("first_ms")} < t.device_fitted_at) IS NOT TRUE
-         RETURNING r.device_id
-       )
-       SELECT skipped.id AS "deviceId", (
-         SELECT device_fitted_at FROM vehicle_telemetry WHERE fleet_id = $1 AND device_id = skipped.id
-       ) AS "fittedAt"
-       FROM (SELECT unnest($3::text[]) EXCEPT SELECT device_id FROM stored) AS skipped(id)
-       WHERE (SELECT count(*) FROM stored) < cardinality($3::text[])`,
-      [fleetId, stamp, ...inputs.map(asParameter)],
-    );
+  store(fleetId: string, runs: DatedReport[][]): Promise<SkippedDevice[]> {
+    const table = tabulate(runs);
+    // Beside longer arrays, an empty one unnests to nulls.
+    const arrays = SENT_COLUMNS.map(({ name, type }) => {
+      const cells = table[name] ?? [];
+      return type === "text" ? cells : binaryArray(type, cells);
+    });
+    return this.postgres.rows<SkippedDevice>(STORE_REPORTS, [fleetId, ...arrays]);
   }
 }
