@@ -12,10 +12,29 @@ import {
   type DemandOutlook,
 } from "./demand-cells.ts";
 import { DemandForecaster } from "./demand-forecaster.ts";
-import { HourlyTripsRepository, type CellTrips } from "./hourly-trips.repository.ts";
+import {
+  HourlyTripsRepository,
+  STEPS_A_DEGREE,
+  type CellTrips,
+  type PlaceTrips,
+} from "./hourly-trips.repository.ts";
 import { wallClockHour } from "./week-tally.ts";
 
 const FEWEST_DAYS_OF_HISTORY = 7;
+
+/** Each cell takes the position of the first of its places. */
+async function tallyByCell(places: PlaceTrips[]): Promise<CellTrips[]> {
+  const cells = new Map<string, CellTrips>();
+  await eachUnhurried(places, ([north, east, starts, arrivals]) => {
+    const place = { lat: north / STEPS_A_DEGREE, lng: east / STEPS_A_DEGREE };
+    const cell = cellAt(place);
+    const tally = cells.get(cell) ?? [cell, 0, 0, place.lat, place.lng];
+    tally[1] += starts;
+    tally[2] += arrivals;
+    cells.set(cell, tally);
+  });
+  return [...cells.values()];
+}
 
 @Injectable()
 export class DemandOutlookService {
@@ -50,21 +69,19 @@ export class DemandOutlookService {
   private recountSomeHours(fleetId: string, before: string): Promise<string | undefined> {
     return this.postgres.transaction(async () => {
       const hours = await this.hourly.takeUncounted(fleetId, before);
-      for (const hour of hours) {
-        const cells = new Map<string, CellTrips>();
-        await eachUnhurried(await this.hourly.listPlaces(fleetId, hour), (place) => {
-          const cell = cellAt(place);
-          const [, starts, arrivals, lat, lng] = cells.get(cell) ?? [
-            cell,
-            0,
-            0,
-            place.lat,
-            place.lng,
-          ];
-          cells.set(cell, [cell, starts + place.starts, arrivals + place.arrivals, lat, lng]);
-        });
-        await this.hourly.store(fleetId, { hour, cells: [...cells.values()] });
+      const counted = [];
+      let places = hours[0] ? await this.hourly.listPlaces(fleetId, hours[0]) : [];
+      for (const [at, hour] of hours.entries()) {
+        // PostgreSQL reads the next hour while this one is tallied.
+        const nextHour = hours[at + 1];
+        const [nextPlaces, cells] = await Promise.all([
+          nextHour ? this.hourly.listPlaces(fleetId, nextHour) : [],
+          tallyByCell(places),
+        ]);
+        counted.push({ hour, cells });
+        places = nextPlaces;
       }
+      await this.hourly.store(fleetId, counted);
       return hours[0];
     });
   }

@@ -1,4 +1,3 @@
-import type { Position } from "@kerbhound/domain/geo";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../../common/database/postgres.ts";
@@ -9,10 +8,9 @@ const HOURS_AT_ONCE = 24;
 /** A cell's trips in one hour, and the place where most of them started. */
 export type CellTrips = [cell: string, starts: number, arrivals: number, lat: number, lng: number];
 
-interface PlaceTrips extends Position {
-  starts: number;
-  arrivals: number;
-}
+/** A place is given in whole steps, which are quicker to write and read than degrees. */
+export type PlaceTrips = [north: number, east: number, starts: number, arrivals: number];
+export const STEPS_A_DEGREE = 100_000;
 
 interface CountedHour {
   hour: string;
@@ -53,26 +51,33 @@ export class HourlyTripsRepository {
   }
 
   /** An hour's starts and arrivals by squares of about 10 m, the one with most starts first. */
-  listPlaces(fleetId: string, hour: string): Promise<PlaceTrips[]> {
-    return this.postgres.rows<PlaceTrips>(
-      `SELECT round(avg(lat) * 1e5) / 1e5 AS lat, round(avg(lng) * 1e5) / 1e5 AS lng,
-         count(*) FILTER (WHERE is_start) AS starts, count(*) FILTER (WHERE NOT is_start) AS arrivals
-       FROM trips, LATERAL (
-         VALUES (true, started_at, start_lat, start_lng), (false, ended_at, end_lat, end_lng)
-       ) stop(is_start, at, lat, lng)
-       WHERE fleet_id = $1 AND start_lat IS NOT NULL
-         AND date_bin('1 hour', started_at, 'epoch') BETWEEN $2::timestamptz - $3::interval AND $2
-         AND date_bin('1 hour', at, 'epoch') = $2 AND at - started_at <= $3 AND lat IS NOT NULL
-       GROUP BY floor(lat * 1e4), floor(lng * 1e4) ORDER BY starts DESC, 1, 2`,
+  async listPlaces(fleetId: string, hour: string): Promise<PlaceTrips[]> {
+    const startedInHour = `FROM trips WHERE fleet_id = $1 AND start_lat IS NOT NULL
+      AND date_bin('1 hour', started_at, 'epoch')`;
+    const { places } = await this.postgres.one<{ places: PlaceTrips[] }>(
+      `SELECT to_json(ARRAY(
+         SELECT ARRAY[avg(lat) * ${STEPS_A_DEGREE}, avg(lng) * ${STEPS_A_DEGREE},
+           sum(starts), count(*) - sum(starts)]::int[]
+         FROM (
+           SELECT start_lat, start_lng, 1 ${startedInHour} = $2
+           UNION ALL
+           SELECT end_lat, end_lng, 0 ${startedInHour} BETWEEN $2 - $3::interval AND $2
+             AND date_bin('1 hour', ended_at, 'epoch') = $2 AND ended_at - started_at <= $3
+             AND end_lat IS NOT NULL
+         ) stop(lat, lng, starts)
+         GROUP BY floor(lat * 1e4), floor(lng * 1e4) ORDER BY sum(starts) DESC, avg(lat), avg(lng)
+       )) AS places`,
       [fleetId, hour, `${LONGEST_ERRAND_MS} milliseconds`],
     );
+    return places;
   }
 
-  async store(fleetId: string, { hour, cells }: CountedHour): Promise<void> {
+  async store(fleetId: string, hours: CountedHour[]): Promise<void> {
     await this.postgres.rows(
-      `INSERT INTO hourly_trips (fleet_id, hour, cells) VALUES ($1, $2, $3)
+      `INSERT INTO hourly_trips (fleet_id, hour, cells)
+       SELECT $1, * FROM json_to_recordset($2) AS counted(hour timestamptz, cells json)
        ON CONFLICT (fleet_id, hour) DO UPDATE SET cells = excluded.cells, revision = excluded.revision`,
-      [fleetId, hour, JSON.stringify(cells)],
+      [fleetId, JSON.stringify(hours)],
     );
   }
 
