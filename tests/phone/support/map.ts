@@ -6,7 +6,7 @@ import { device } from "./device.ts";
 const SIZE = { width: 400, height: 800 };
 
 /** The views that react-native-maps hands to Google's map, on either system. */
-export function nativeViews(kind) {
+function nativeViews(kind) {
   const names = [`RNMaps${kind}`, `RNMapsGoogle${kind}`, `AIRGoogleMap${kind}`];
   return screen.root.findAll((node) => names.includes(node.type));
 }
