@@ -1,4 +1,4 @@
-import { expectAccessible } from "./support/access-check.ts";
+import { accessFaults, expectAccessible } from "./support/access-check.ts";
 import { provoke } from "./support/findings.ts";
 import { expect, near, test } from "./support/fixtures.ts";
 import { button, dialog, heading, radio, tab, toggle } from "./support/screen.ts";
@@ -18,6 +18,11 @@ async function tour(page, steps) {
     await expectAccessible(page, name);
   }
 }
+
+test("the check notices a small, unnamed control and a raw value", async ({ page }) => {
+  await page.setContent('<html lang="en"><title>A page</title><button></button> in_trip');
+  expect((await accessFaults(page)).join()).toMatch(/Under 48.*in_trip.*button-name/);
+});
 
 test("sign-in is accessible", async ({ page, fleet }) => {
   await page.goto("/");

@@ -169,6 +169,18 @@ test("a cluster zooms to its vehicles, whose pins then follow their reports", as
   expect((await middleOf(pin(page, "V-0001"))).y).toBeLessThan(before.y - 100);
 });
 
+test("a pin that its own card would cover is moved clear of it", async ({
+  page,
+  fleet,
+  signIn,
+}) => {
+  await fleet.addVehicles([{ tags: ["event"], ...near(0, -900) }, near(0, 900)]);
+  await signIn(fleet.operator);
+  await pin(page, "V-0001").tap();
+  const card = await region(page, "V-0001").boundingBox();
+  await expect.poll(async () => (await middleOf(pin(page, "V-0001"))).y).toBeLessThan(card.y - 26);
+});
+
 test("Navigate hands the vehicle's place to the map app", async ({
   page,
   context,

@@ -35,7 +35,7 @@ interface MoveRow {
   bits: number;
 }
 
-export interface FeedRows {
+interface FeedRows {
   /** Each row's key, less the key of the row before it. */
   keyStep: number[];
   /** Set on arrival, to the rows that failed their check. */

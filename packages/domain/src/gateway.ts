@@ -49,7 +49,7 @@ export function wholePosition<Field extends string>(
   };
 }
 
-export const registrationSchema = z.object(
+const registrationSchema = z.object(
   { deviceId: deviceIdSchema, code: vehicleCodeSchema, model: textSchema(1, 100) },
   "Must be an object",
 );

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { textSchema } from "./primitives.ts";
 
-export const MAX_TAG_LENGTH = 32;
+const MAX_TAG_LENGTH = 32;
 export const MAX_TAGS = 50;
 
 /** Lower-casing can undo a composition, so the text is normalised on both sides of it. */
@@ -10,7 +10,7 @@ export function normaliseTag(typed: string): string {
   return typed.normalize("NFKC").toLowerCase().normalize("NFKC").replace(/\s+/g, " ").trim();
 }
 
-export const tagSchema = z
+const tagSchema = z
   .string("A tag must be text")
   .overwrite(normaliseTag)
   .min(1, "A tag must not be empty")

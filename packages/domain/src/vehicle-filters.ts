@@ -5,7 +5,7 @@ import type { LiveFleet, LiveVehicle } from "./live-fleet.ts";
 import { isLowBattery } from "./vehicle-state.ts";
 import { vehicleModeSchema, vehicleStateSchema } from "./vehicle.ts";
 
-export const seenBandSchema = z.enum(["minutes", "hour", "day", "longer", "never"]);
+const seenBandSchema = z.enum(["minutes", "hour", "day", "longer", "never"]);
 export type SeenBand = z.infer<typeof seenBandSchema>;
 
 /** Chips combine with AND, and the values of one chip with OR. An empty list admits all. */

@@ -15,11 +15,7 @@ export function onlineSince(nowMs: number, offlineAfterMin: number): number {
   return nowMs - offlineAfterMin * MINUTE_MS;
 }
 
-export function isOffline(
-  lastSeenMs: number | null,
-  nowMs: number,
-  offlineAfterMin: number,
-): boolean {
+function isOffline(lastSeenMs: number | null, nowMs: number, offlineAfterMin: number): boolean {
   return lastSeenMs === null || lastSeenMs < onlineSince(nowMs, offlineAfterMin);
 }
 

@@ -19,9 +19,8 @@ function layoutFaults(controls: HTMLElement[]) {
   return [...small, ...raw.map((text) => `Not worded for people: ${text}`)];
 }
 
-/** What is on screen has no serious axe finding in light or dark, no small target and no raw value. */
-export async function expectAccessible(page: Page, name: string) {
-  await expect(page.getByRole("progressbar")).toHaveCount(0);
+/** Small targets, raw values, and axe's serious findings in light and dark. */
+export async function accessFaults(page: Page, name = "") {
   const faults = await page.locator(CONTROLS).evaluateAll(layoutFaults);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
@@ -38,5 +37,10 @@ export async function expectAccessible(page: Page, name: string) {
         path: `${process.env.SCREENSHOT_DIR}/${page.viewportSize().width}-${colorScheme}-${name}.png`,
       });
   }
-  expect.soft(faults, name).toEqual([]);
+  return faults;
+}
+
+export async function expectAccessible(page: Page, name: string) {
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  expect.soft(await accessFaults(page, name), name).toEqual([]);
 }

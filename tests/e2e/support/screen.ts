@@ -54,10 +54,10 @@ export async function middleOf(target: Locator) {
 export const rest = () => sleep(150);
 
 /** Moves one finger through the points, and lifts it when `beforeLifting` is done. */
-export async function trace(page: Page, [first, ...rest], beforeLifting = rest) {
+export async function trace(page: Page, [first, ...later], beforeLifting = rest) {
   const input = await page.context().newCDPSession(page);
   await input.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [first] });
-  for (const point of rest)
+  for (const point of later)
     await input.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });
   await beforeLifting();
   await input.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });

@@ -26,7 +26,7 @@ const ResultRow = memo(function ResultRow({ id, code, result, reason }: RowProps
   return (
     <Touchable onPress={() => openVehicle({ id })} style={styles.row}>
       <Icon name={icon} ink={tone} />
-      <Text kind="code" numberOfLines={1} style={styles.code}>
+      <Text kind="code" style={styles.code}>
         {code ?? "Unknown vehicle"}
       </Text>
       <Text kind="labelStrong" ink={tone} style={styles.reason}>

@@ -1,6 +1,6 @@
 import { isPlaced, type Position } from "@kerbhound/domain/geo";
 import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
-import { memo, useMemo, useRef, useState, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 
 import { useOffline } from "../../lib/backend/connection-store";
@@ -32,7 +32,8 @@ function settleCamera(camera: Camera): void {
   useMapStore.setState({ camera });
 }
 
-export const FleetMap = memo(function FleetMap({
+// Not under `memo`, where React 19.2 leaves the effect events of `useFlights` stale.
+export function FleetMap({
   vehicles,
   focused,
   zone,
@@ -96,4 +97,4 @@ export const FleetMap = memo(function FleetMap({
       onLongPress={toggleAt}
     />
   );
-});
+}

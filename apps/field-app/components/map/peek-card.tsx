@@ -55,8 +55,8 @@ export const PeekCard = memo(function PeekCard({
   return (
     <FloatingCard name={vehicle.code}>
       <Row gap={4} style={styles.head}>
-        <Row grow>
-          <Text kind="codeTitle" numberOfLines={1} style={styles.code}>
+        <Row grow wrap style={styles.names}>
+          <Text kind="codeTitle" style={styles.code}>
             {vehicle.code}
           </Text>
           <StateBadge state={vehicle.state} />
@@ -107,5 +107,6 @@ export const PeekCard = memo(function PeekCard({
 const styles = StyleSheet.create({
   // The close button's target reaches into the card's padding.
   head: { marginTop: -10, marginRight: -10, marginBottom: -8 },
+  names: { rowGap: 4, paddingVertical: 10 },
   code: { flexShrink: 1 },
 });

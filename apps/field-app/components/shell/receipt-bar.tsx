@@ -67,6 +67,6 @@ const useStyles = themedStyles((palette) => ({
   },
   failed: { backgroundColor: palette.ink.danger },
   words: { pointerEvents: "none" },
-  message: { flex: 1, fontSize: 14, lineHeight: 19, paddingVertical: 8 },
+  message: { flex: 1, fontSize: 14, lineHeight: 19, marginVertical: 8 },
   link: { textAlign: "center", textDecorationLine: "underline" },
 }));

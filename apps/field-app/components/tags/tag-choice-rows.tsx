@@ -11,7 +11,7 @@ import { Text } from "../ui/text";
 const MOST_ROWS = 50;
 
 /** Two opposite choices, such as add and remove. A tag is in one list at most. */
-export type TagChoice = [first: string[], second: string[]];
+type TagChoice = [first: string[], second: string[]];
 
 interface Props {
   tags: readonly string[];

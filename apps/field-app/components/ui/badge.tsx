@@ -46,7 +46,7 @@ const useStyles = themedStyles((palette) => ({
   },
   tag: {
     flexShrink: 1,
-    maxWidth: "100%",
+    maxWidth: 148,
     borderRadius: RADIUS.tag,
     borderWidth: 1,
     borderColor: palette.line,

@@ -20,7 +20,7 @@ import { FigureTile, TileGrid } from "../ui/tile";
 import { StateBadge, TagLabels } from "../vehicles/vehicle-badges";
 
 /** The rest are in the tag editor. */
-const MOST_TAGS = 12;
+const MOST_TAGS = 6;
 
 export const VehicleOverview = memo(function VehicleOverview({
   vehicle,

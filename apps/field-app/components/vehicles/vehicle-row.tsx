@@ -63,13 +63,8 @@ export function VehicleRow({
         style={joinStyles(styles, "body", { afterTick: !!tick })}
       >
         <Column grow>
-          <Row>
-            <Text
-              kind="code"
-              ink={offline ? "secondary" : "text"}
-              numberOfLines={1}
-              style={styles.code}
-            >
+          <Row wrap style={styles.names}>
+            <Text kind="code" ink={offline ? "secondary" : "text"} style={styles.code}>
               {vehicle.code}
             </Text>
             {vehicle.mode !== "live" && (
@@ -109,5 +104,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 8,
   },
   afterTick: { paddingLeft: 0 },
+  names: { rowGap: 0 },
+  // A long code wraps, since its end is what tells it apart.
   code: { flexShrink: 1 },
 }));

@@ -78,7 +78,7 @@ export function flyTo(points: readonly Point[]): void {
   useMapStore.setState({ flight: { area: areaAround(points), maxZoom } });
 }
 
-export function focusVehicle(focusedId: string | null): void {
+function focusVehicle(focusedId: string | null): void {
   useMapStore.setState({ focusedId, pileIds: null, lassoOn: false });
 }
 
