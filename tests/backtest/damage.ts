@@ -17,9 +17,7 @@ const COLUMNS = ["vehicle_id", "start_local", "end_local", "end_lat", "end_lng",
 const [file, from = "1970-01-01", until = "9999-01-01"] = process.argv.slice(2);
 const [fromMs, untilMs] = [from, until].map((date) => wallClockMs(`${date}T00:00`));
 if (!file || !(fromMs < untilMs)) {
-  console.error(
-    "Usage: npx tsx --conditions=source tests/backtest/damage.ts TRIPS.csv.gz [FROM [UNTIL]]",
-  );
+  console.error("Usage: npm run backtest:damage -- TRIPS.csv.gz [FROM [UNTIL]]");
   process.exit(1);
 }
 

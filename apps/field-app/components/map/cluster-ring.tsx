@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
@@ -17,7 +17,12 @@ export interface RingProps {
 const MIDDLE = RING_SIZE.width / 2;
 
 /** The red arc is the share that is low on battery. A badge counts a partial selection. */
-export function ClusterRing({ count, lowCount, selectedCount, greyed }: RingProps): ReactNode {
+export const ClusterRing = memo(function ClusterRing({
+  count,
+  lowCount,
+  selectedCount,
+  greyed,
+}: RingProps): ReactNode {
   const styles = useStyles();
   const { ink, wash, card } = usePalette();
   const figure = count < 10_000 ? String(count) : `${Math.floor(count / 1000)}k`;
@@ -66,7 +71,7 @@ export function ClusterRing({ count, lowCount, selectedCount, greyed }: RingProp
       )}
     </>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   badge: {

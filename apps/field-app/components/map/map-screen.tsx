@@ -91,7 +91,9 @@ export function MapScreen(): ReactNode {
         />
       )}
       <View style={styles.foot}>
-        {view && <MapTools vehicles={focused ? null : matches} lassoOn={lassoOn} />}
+        {view && view.size.height - cover.top - footHeight > TOOLS_HEIGHT && (
+          <MapTools vehicles={focused ? null : matches} lassoOn={lassoOn} />
+        )}
         <View
           style={styles.clear}
           onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}

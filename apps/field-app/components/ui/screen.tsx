@@ -6,40 +6,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "../../lib/navigation/go-back";
 import { CARD_GAP, GUTTER, READABLE } from "../../lib/theme/metrics";
 import { themedStyles } from "../../lib/theme/themed-styles";
-import { Column, Row } from "./layout";
+import { Heading, type HeadingProps } from "./heading";
+import { Row } from "./layout";
 import { OfflineBanner } from "./offline-banner";
 import { SquareButton } from "./square-button";
-import { Text } from "./text";
-
-interface HeadingProps {
-  title: string;
-  subtitle?: string | undefined;
-}
 
 interface ScreenProps extends HeadingProps {
   /** Square buttons at the end of the header. */
   actions?: ReactNode;
   offlineMessage?: string;
   children: ReactNode;
-}
-
-function Heading({
-  title,
-  subtitle,
-  kind,
-}: HeadingProps & { kind: "title" | "section" | "codeTitle" }): ReactNode {
-  return (
-    <Column grow gap={1}>
-      <Text kind={kind} role="heading" numberOfLines={2}>
-        {title}
-      </Text>
-      {!!subtitle && (
-        <Text kind="label" ink="secondary" numberOfLines={2}>
-          {subtitle}
-        </Text>
-      )}
-    </Column>
-  );
 }
 
 export function SettingsButton({ floating = false }: { floating?: boolean }): ReactNode {

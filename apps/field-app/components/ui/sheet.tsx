@@ -11,9 +11,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CARD_GAP, GUTTER, RADIUS, READABLE } from "../../lib/theme/metrics";
 import { themedStyles } from "../../lib/theme/themed-styles";
-import { Column, Row } from "./layout";
+import { Heading } from "./heading";
+import { Row } from "./layout";
 import { Overlay } from "./overlay";
-import { Text } from "./text";
 
 const RISE = 40;
 const SWIPE_TO_CLOSE = 72;
@@ -93,16 +93,7 @@ function SheetBody({
       >
         <View style={styles.handle} />
         <Row>
-          <Column grow gap={2}>
-            <Text kind="section" role="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            {!!subtitle && (
-              <Text kind="label" ink="secondary" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            )}
-          </Column>
+          <Heading kind="section" title={title} subtitle={subtitle} />
           {action}
         </Row>
       </View>
