@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 
-const LONGEST_TURN_MS = 2;
+/** A poll takes about three turns of the event loop, and may wait this long in each. */
+const LONGEST_TURN_MS = 0.5;
 
 /** Walks a long or lazy sequence, and lets waiting requests be served in between. */
 export async function eachUnhurried<Item>(

@@ -5,7 +5,7 @@ import { Injectable } from "@nestjs/common";
 import { Postgres } from "../../common/database/postgres.ts";
 import type { Complaint, EndedTrip, FleetMoment, StreetVehicle } from "./analysis.types.ts";
 
-const VEHICLES_A_PAGE = 2000;
+const VEHICLES_A_PAGE = 500;
 const TRIP_LISTS_A_PAGE = 300;
 const COMPLAINTS_STAND_DAYS = 14;
 const TRIPS_LOOKED_BACK = 10;
