@@ -31,7 +31,8 @@ CREATE TABLE vehicles (
 ) WITH (fillfactor = 80);
 
 -- What reports change, one row a vehicle. None of it is indexed, and pages keep room,
--- so that an update stays in its page and touches no index.
+-- so that an update stays in its page and touches no index. A row starts out empty and more
+-- than doubles with its first reports, so this fillfactor leaves pages about two thirds full.
 CREATE TABLE vehicle_telemetry (
   fleet_id uuid NOT NULL,
   vehicle_id uuid NOT NULL,
@@ -65,7 +66,7 @@ CREATE TABLE vehicle_telemetry (
   PRIMARY KEY (fleet_id, vehicle_id),
   UNIQUE (device_id, fleet_id),
   FOREIGN KEY (fleet_id, vehicle_id) REFERENCES vehicles
-) WITH (fillfactor = 80);
+) WITH (fillfactor = 30);
 
 CREATE TABLE trips (
   fleet_id uuid NOT NULL,
