@@ -31,6 +31,11 @@ test.each([
 test.each([
   ["DATABASE_URL", "mysql://root:hunter2@db.example.com"],
   ["SMTP_URL", "smtp:hunter2"],
+  ["SMTP_URL", "hunter2"],
+  ["SMTP_URL", "smtps://kim:50%off@mail.example.com"],
+  ["PUSH_RELAY_URL", "hunter2"],
+  ["PUSH_RELAY_URL", "https://kim:hunter2@push.example.com"],
+  ["PUSH_RELAY_TOKEN", "hunter\n2"],
   ["AUTH_SECRET", "hunter2"],
   ["PORT", "70000"],
   ["TRUST_PROXY", "nginx"],

@@ -20,19 +20,45 @@ const trustProxySchema = z.union(
   PROXY_RULE,
 );
 
+function hasReadableLogin(address: string): boolean {
+  const { username, password } = new URL(address);
+  try {
+    decodeURIComponent(`${username}:${password}`);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function hasNoLogin(address: string): boolean {
+  const { username, password } = new URL(address);
+  return !username && !password;
+}
+
 const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" }),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    hostname: /./,
-    error: "must be an smtp:// or smtps:// address",
-  }),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: "must be an smtp:// or smtps:// address",
+      abort: true,
+    })
+    .refine(hasReadableLogin, "must be percent-encoded in its user and password, with % as %25"),
   MAIL_FROM: z.string("must be the sender's address").includes("@"),
   AUTH_SECRET: z.string("must be a secret of 32 characters or more").min(32),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65535).default(3000),
   HOST: z.string().default("127.0.0.1"),
-  PUSH_RELAY_URL: z.url({ protocol: /^https?$/, error: "must be an http(s) address" }).optional(),
-  PUSH_RELAY_TOKEN: z.string().optional(),
+  // Past these rules fetch would refuse every push, and quote the secret in the logged error.
+  PUSH_RELAY_URL: z
+    .url({ protocol: /^https?$/, error: "must be an http(s) address", abort: true })
+    .refine(hasNoLogin, "must be free of a user and password. Use PUSH_RELAY_TOKEN")
+    .optional(),
+  PUSH_RELAY_TOKEN: z
+    .string()
+    .trim()
+    .regex(/^[ -~]*$/, "must be one line of ASCII text")
+    .optional(),
   TRUST_PROXY: trustProxySchema.default(0),
   LOG_LEVEL: z
     .enum(
