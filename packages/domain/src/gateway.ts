@@ -5,6 +5,7 @@ import { DAY_MS, MINUTE_MS } from "./durations.ts";
 import type { ItemRules } from "./gateway-batch.ts";
 import { latitudeSchema, longitudeSchema } from "./geo.ts";
 import { idSchema, textSchema, timeSchema } from "./primitives.ts";
+import { nullAsAbsent, sentTimeSchema } from "./request-forms.ts";
 
 const MOST_MINUTES_AHEAD = 2;
 const OLDEST_REPORT_DAYS = 30;
@@ -19,7 +20,7 @@ export const deviceIdSchema = textSchema(1, 200);
 export const vehicleCodeSchema = textSchema(1, 64);
 
 /** ISO text, read as epoch milliseconds. */
-export const pastTimeSchema = timeSchema.transform(Date.parse).pipe(
+export const pastTimeSchema = sentTimeSchema.transform(Date.parse).pipe(
   z
     .number()
     .min(0, "Is before 1970")
@@ -129,15 +130,15 @@ export const ANSWER_RULES: ItemRules<CommandAnswer> = {
   droppable: [["reason"]],
 };
 
-export const commandClaimSchema = z
-  .object({
+export const commandClaimSchema = nullAsAbsent(
+  z.object({
     waitSeconds: z
       .number(`Must be a number from 0 to ${LONGEST_WAIT_S}`)
       .min(0)
       .max(LONGEST_WAIT_S)
       .default(0),
-  })
-  .prefault({});
+  }),
+).prefault({});
 export type CommandClaim = z.infer<typeof commandClaimSchema>;
 
 export const claimedCommandSchema = z.object({

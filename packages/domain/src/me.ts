@@ -4,6 +4,7 @@ import { fleetSchema } from "./fleet.ts";
 import { insightKindSchema } from "./insight.ts";
 import { operatorSchema } from "./operator.ts";
 import { textSchema } from "./primitives.ts";
+import { orWholeRecord } from "./request-forms.ts";
 
 export const meSchema = z.object({
   operator: operatorSchema,
@@ -13,8 +14,12 @@ export const meSchema = z.object({
 });
 export type Me = z.infer<typeof meSchema>;
 
-export const meEditSchema = z.strictObject({
-  pushToken: textSchema(1, 1024).nullable().optional(),
-  notifications: z.partialRecord(insightKindSchema, z.boolean()).optional(),
-});
+export const meEditSchema = orWholeRecord(
+  z.strictObject({
+    pushToken: textSchema(1, 1024).nullable().optional(),
+    notifications: z.partialRecord(insightKindSchema, z.boolean()).optional(),
+  }),
+  meSchema,
+  "operator",
+);
 export type MeEdit = z.infer<typeof meEditSchema>;

@@ -2,10 +2,8 @@ import { z } from "zod";
 
 export const idSchema = z.guid("Must be an id").toLowerCase();
 
-export const timeSchema = z.iso.datetime({
-  offset: true,
-  error: "Must be an ISO 8601 time with an offset, such as 2027-01-08T02:00:00Z",
-});
+export const TIME_RULE = "Must be an ISO 8601 time with an offset, such as 2027-01-08T02:00:00Z";
+export const timeSchema = z.iso.datetime({ offset: true, error: TIME_RULE });
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 const STORABLE_TEXT = /^[^\0\p{Surrogate}]*$/u;

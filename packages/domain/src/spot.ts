@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { latitudeSchema, longitudeSchema } from "./geo.ts";
 import { idSchema, textSchema } from "./primitives.ts";
+import { nullAsAbsent, orWholeRecord } from "./request-forms.ts";
 import { reservationSchema } from "./reservation.ts";
 
 export const SPOT_RADIUS_M = { min: 10, max: 200 };
@@ -21,13 +22,11 @@ export const spotFieldsSchema = z.strictObject({
 });
 export type SpotFields = z.infer<typeof spotFieldsSchema>;
 
-export const newSpotSchema = spotFieldsSchema.extend({
-  active: spotFieldsSchema.shape.active.default(true),
-});
-
-/** What is left out stays as it is. */
-export const spotEditSchema = spotFieldsSchema.partial();
-export type SpotEdit = z.infer<typeof spotEditSchema>;
+export const newSpotSchema = nullAsAbsent(
+  spotFieldsSchema.extend({
+    active: spotFieldsSchema.shape.active.default(true),
+  }),
+);
 
 export const spotSchema = z.object({
   id: idSchema,
@@ -56,3 +55,7 @@ export const spotDetailSchema = spotSchema.extend({
   presentIds: z.array(idSchema),
 });
 export type SpotDetail = z.infer<typeof spotDetailSchema>;
+
+/** What is left out stays as it is. */
+export const spotEditSchema = orWholeRecord(spotFieldsSchema.partial(), spotDetailSchema);
+export type SpotEdit = z.infer<typeof spotEditSchema>;

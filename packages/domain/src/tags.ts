@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { textSchema } from "./primitives.ts";
+import { nullAsAbsent } from "./request-forms.ts";
 
 const MAX_TAG_LENGTH = 32;
 export const MAX_TAGS = 50;
@@ -22,8 +23,9 @@ export const tagListSchema = z
   .overwrite((tags) => [...new Set(tags)])
   .max(MAX_TAGS, `A vehicle has at most ${MAX_TAGS} tags`);
 
-export const tagChangeSchema = z
-  .strictObject({ add: tagListSchema.default([]), remove: tagListSchema.default([]) })
+export const tagChangeSchema = nullAsAbsent(
+  z.strictObject({ add: tagListSchema.default([]), remove: tagListSchema.default([]) }),
+)
   .refine(({ add, remove }) => add.length + remove.length > 0, "Name a tag to add or remove")
   .refine(
     ({ add, remove }) => !add.some((tag) => remove.includes(tag)),

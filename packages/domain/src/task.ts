@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { vehicleIdsSchema } from "./bulk-job.ts";
 import { idSchema, textSchema, timeSchema } from "./primitives.ts";
+import { nullAsAbsent, orWholeRecord, sentTimeSchema } from "./request-forms.ts";
 
 /** A photo is kept no wider or taller than this many pixels. */
 export const PHOTO_EDGE = 1600;
@@ -58,7 +59,9 @@ const fields = {
   vehicleIds: vehicleIdsSchema,
   assigneeId: idSchema.nullable(),
   priority: taskPrioritySchema,
-  dueAt: timeSchema.startsWith("20", "Must be in the years 2000 to 2099").nullable(),
+  dueAt: sentTimeSchema
+    .pipe(z.string().startsWith("20", "Must be in the years 2000 to 2099"))
+    .nullable(),
   notes: notesSchema,
 };
 
@@ -66,16 +69,23 @@ const fields = {
 export const taskFieldsSchema = z.strictObject(fields);
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
 
-export const newTaskSchema = taskFieldsSchema.extend({
-  assigneeId: fields.assigneeId.default(null),
-  priority: fields.priority.default("normal"),
-  dueAt: fields.dueAt.default(null),
-  notes: fields.notes.default(""),
-  insightId: idSchema.nullable().default(null),
-});
+export const newTaskSchema = nullAsAbsent(
+  taskFieldsSchema.extend({
+    assigneeId: fields.assigneeId.default(null),
+    priority: fields.priority.default("normal"),
+    dueAt: fields.dueAt.default(null),
+    notes: fields.notes.default(""),
+    insightId: idSchema.nullable().default(null),
+  }),
+);
 export type NewTask = z.infer<typeof newTaskSchema>;
 
-export const taskEditSchema = taskFieldsSchema.extend({ version: z.int() }).partial();
+export const taskEditSchema = orWholeRecord(
+  taskFieldsSchema
+    .extend({ version: z.int(), notes: notesSchema.nullable().transform((notes) => notes ?? "") })
+    .partial(),
+  taskSchema,
+);
 export type TaskEdit = z.infer<typeof taskEditSchema>;
 
 export const taskCompletionSchema = z.strictObject({

@@ -7,10 +7,11 @@ const PAGE_SIZE = 30;
 export const PAGE_ROWS = PAGE_SIZE + 1;
 
 /** Reads `?after=` back into the sort key of the last row of the page before. */
-export function afterSchema<Key>(keySchema: z.ZodType<Key>): z.ZodOptional<z.ZodType<Key>> {
+export function afterSchema<Key>(keySchema: z.ZodType<Key>): z.ZodType<Key | undefined> {
   return z
     .string()
     .transform((after, context) => {
+      if (after === "") return undefined;
       try {
         return keySchema.parse(JSON.parse(Buffer.from(after, "base64url").toString()));
       } catch {

@@ -6,6 +6,7 @@ import { Refusal } from "../../common/errors/refusal.ts";
 
 const MOST_BYTES = 15_000_000;
 const MOST_PIXELS = 120_000_000;
+const DATA_URL_HEAD = /^data:[\w/+.-]*;base64,/;
 
 /** Room for the largest photo in base64, with its notes and vehicles. */
 export const PHOTO_ALLOWANCE: BodyAllowance = {
@@ -25,7 +26,7 @@ function refuseAsUnreadable(): never {
 
 /** Gives an upright JPEG of a modest size, with none of the camera's metadata. */
 export async function preparePhoto(base64: string): Promise<Buffer> {
-  const upload = Buffer.from(base64, "base64");
+  const upload = Buffer.from(base64.replace(DATA_URL_HEAD, ""), "base64");
   if (upload.length === 0) refuseAsUnreadable();
   if (upload.length > MOST_BYTES) throw new Refusal(413, "too_large", PHOTO_ALLOWANCE.message);
 

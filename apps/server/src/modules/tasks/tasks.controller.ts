@@ -1,4 +1,5 @@
 import { pagedSchema, type Paged } from "@kerbhound/domain/primitives";
+import { nullAsAbsent } from "@kerbhound/domain/request-forms";
 import {
   newTaskSchema,
   taskCompletionSchema,
@@ -108,7 +109,7 @@ export class TasksController {
   complete(
     @Caller() caller: OperatorCaller,
     @IdParam() id: string,
-    @Body({ schema: taskCompletionSchema.prefault({}) }) completion: TaskCompletion,
+    @Body({ schema: nullAsAbsent(taskCompletionSchema).prefault({}) }) completion: TaskCompletion,
   ): Promise<Task> {
     return this.tasks.complete(caller, id, completion);
   }

@@ -1,3 +1,4 @@
+import { nullAsAbsent, orWholeRecord } from "@kerbhound/domain/request-forms";
 import { PassThrough } from "node:stream";
 
 import {
@@ -6,6 +7,7 @@ import {
   type Vehicle,
   type VehicleEdit,
 } from "@kerbhound/domain/vehicle";
+import { vehicleDetailSchema } from "@kerbhound/domain/vehicle-detail";
 import { Body, Controller, Get, Patch, StreamableFile } from "@nestjs/common";
 import { z } from "zod";
 
@@ -15,6 +17,8 @@ import { IdParam } from "../../common/id-param.decorator.ts";
 import { WritesFleet } from "../../common/operator-writes/writes-fleet.decorator.ts";
 import { Replies } from "../../common/replies.decorator.ts";
 import { VehiclesService } from "./vehicles.service.ts";
+
+const editSchema = nullAsAbsent(orWholeRecord(vehicleEditSchema, vehicleDetailSchema));
 
 @Controller("vehicles")
 export class VehiclesController {
@@ -42,7 +46,7 @@ export class VehiclesController {
   edit(
     @Caller() caller: OperatorCaller,
     @IdParam() id: string,
-    @Body({ schema: vehicleEditSchema }) edit: VehicleEdit,
+    @Body({ schema: editSchema }) edit: VehicleEdit,
   ): Promise<Vehicle> {
     return this.vehicles.edit(caller, id, edit);
   }
