@@ -67,6 +67,8 @@ export function LeafletSurface({
   useLayoutEffect(() => {
     const opened = (current.current = open(container.current!));
     opened.on("moveend", () => settle(opened)).on("click", ({ latlng }) => press(latlng));
+    // A flight that a busy page ends in one frame, at the same zoom, leaves all drawn where it was.
+    opened.on("zoomend", () => opened.fire("viewreset"));
     return watchLongPress(opened, (place) => longPress(place));
   }, []);
   useEffect(() => () => void map?.remove(), [map]);

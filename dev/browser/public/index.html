@@ -23,6 +23,11 @@
       #root {
         display: flex;
       }
+      /* As on a phone, a covered screen keeps its layout, so its list keeps its rows and its place. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -11,6 +12,8 @@ const STAY_AT_OFFSET = { disabled: true };
 export function LongList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
+  // A hidden list can measure nothing. It is then always at its end, and would ask for more for ever.
+  const onEndReached = useIsFocused() ? props.onEndReached : null;
   return (
     <View style={styles.frame}>
       <FlashList
@@ -18,6 +21,7 @@ export function LongList<Item>(
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         contentContainerStyle={styles.content}
         {...props}
+        onEndReached={onEndReached}
       />
     </View>
   );
