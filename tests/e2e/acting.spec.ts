@@ -97,6 +97,12 @@ test("a bulk unlock asks again, and a double tap or a lost reply still makes one
   await page.route(/bulk-jobs$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(question(page, "Unlock 2 vehicles?"), "Unlock 2 vehicles").tap();
   await expect(page.getByRole("alert")).toContainText("No answer");
+  await radio(page, "Lock").tap();
+  await expect(button(page, "Retry"), "It would unlock, with Lock chosen").toBeHidden();
+  await radio(page, "Unlock").tap();
+  await button(page, "Review").tap();
+  await button(page, "Actions for 2").dblclick();
+  await expect(question(page), "The second tap fell on the send button").toBeHidden();
   await button(page, "Retry").evaluate((retry) => [retry.click(), retry.click()]);
   await expect(group(page, "OK 2")).toBeVisible();
   expect((await fleet.supervisor.get("/bulk-jobs")).body.items).toHaveLength(1);

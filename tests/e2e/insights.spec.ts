@@ -16,7 +16,7 @@ import {
 
 const card = (page, name?: string) => page.getByRole("article", { name });
 
-test("the feed starts empty, counts what is new since the last visit, and filters by kind", async ({
+test("the feed starts empty, counts what is new, filters by kind, and opens with no network", async ({
   page,
   fleet,
   signIn,
@@ -43,6 +43,10 @@ test("the feed starts empty, counts what is new since the last visit, and filter
   await button(page, "Demand 0").tap();
   await button(page, "Show all kinds").tap();
   await expect(card(page)).toHaveCount(2);
+
+  await page.route(/\/api\//, (route) => route.abort());
+  await page.reload();
+  await expect(heading(card(page))).toHaveText([newer.title, older.title]);
 });
 
 test("Show on map frames the vehicles ready to select, from the feed and from a vehicle", async ({

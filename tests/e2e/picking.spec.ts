@@ -52,7 +52,7 @@ test("seven touches set every low vehicle in an area to collect", async ({
   expect(modes).toEqual(["collect", "collect", "collect", "live", "live"]);
 });
 
-test("a long press and the peek card add to the selection that the list shows", async ({
+test("a long press and the peek card add to one selection, which outlasts a restart", async ({
   page,
   fleet,
   signIn,
@@ -68,6 +68,7 @@ test("a long press and the peek card add to the selection that the list shows", 
 
   await tab(page, "Vehicles").tap();
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(2);
+  await page.reload();
   await button(page, "Low battery 1").tap();
   await button(page, "2 selected 1 hidden by filters").tap();
   await button(dialog(page), "Remove").tap();
@@ -156,6 +157,8 @@ test("8,000 vehicles make few markers that add up, and a pick of them offers the
     "nearest to the middle of the map",
   );
   await button(question(page), "Select nearest 200").tap();
+  await button(page, "Clear selection").tap();
+  await button(page, "Undo").tap();
   await expect(shown(page, "200 selected")).toBeVisible();
 });
 
@@ -173,6 +176,13 @@ test("a tick stays with its vehicle through 500 rows and a new order", async ({
     expect((await listedCodes(page))[0] > "V-0500").toBe(true);
   }).toPass({ intervals: [100] });
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(0);
+
+  const reached = button(page, new RegExp(`^${(await listedCodes(page))[8]} `));
+  await button(page, "Job history").tap();
+  await expect(shown(page, "No jobs yet")).toBeVisible();
+  expect(await page.locator("[role=checkbox]").count(), "Rows in hiding").toBeLessThan(100);
+  await button(page, "Back").tap();
+  await expect(reached).toBeVisible();
 
   for (const [order, first] of [
     ["Farthest first", "V-0640"],

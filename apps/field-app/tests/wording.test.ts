@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { liveFleet, NOW } from "../../../packages/domain/tests/support/live-fleet.ts";
-import { formatDistance } from "../lib/format/quantities";
+import { formatDistance, inUnits } from "../lib/format/quantities";
 import { formatAge, formatMoment } from "../lib/format/times";
 import { forecastJob } from "../lib/jobs/job-forecast";
 import { readTagDraft } from "../lib/vehicles/tag-draft";
@@ -17,6 +17,16 @@ test.each([
 ])("%d m in %s units is %s", (metres, units, text) =>
   expect(formatDistance(metres, units)).toBe(text),
 );
+
+test.each([
+  ["Vehicle not in spot (150 m away)", "Vehicle not in spot (490 ft away)"],
+  ["3 flat vehicles within 200 m", "3 flat vehicles within 660 ft"],
+  ["ended within 3 min and 50 m.", "ended within 3 min and 160 ft."],
+  ["with room is 5 km Road, 3.2 km away.", "with room is 5 km Road, 2.0 mi away."],
+])("the server's %j is kept in metric and reworded for miles", (sentence, inMiles) => {
+  expect(inUnits(sentence, "metric")).toBe(sentence);
+  expect(inUnits(sentence, "imperial")).toBe(inMiles);
+});
 
 test.each([
   [-90, "just now"],

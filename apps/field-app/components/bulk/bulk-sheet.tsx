@@ -3,15 +3,12 @@ import { maySendJob } from "@kerbhound/domain/job-rules";
 import type { VehicleMode } from "@kerbhound/domain/vehicle";
 import { useState, type ReactNode } from "react";
 
+import { useOffline } from "../../lib/backend/connection-store";
 import { useLiveVehicles } from "../../lib/fleet/use-live-fleet";
 import { countOf, firstFew } from "../../lib/format/quantities";
 import { openJob } from "../../lib/jobs/open-job";
 import { useSendJob } from "../../lib/jobs/use-jobs";
-import {
-  clearSelection,
-  showSelectionSheet,
-  useSelectedIds,
-} from "../../lib/selection/selection-store";
+import { deselect, showSelectionSheet, useSelectedIds } from "../../lib/selection/selection-store";
 import { useMe } from "../../lib/session/use-me";
 import { EMPTY_TAG_DRAFT, readTagDraft } from "../../lib/vehicles/tag-draft";
 import { ACTION_LOOKS } from "../../lib/vehicles/vehicle-labels";
@@ -41,7 +38,13 @@ const PROMPTS: Record<JobWork["kind"], string> = {
   mode: "Choose a mode",
 };
 
-export function BulkSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface Props {
+  /** While the selection is reviewed it draws nothing, but keeps what was chosen and typed. */
+  aside: boolean;
+  onClose: () => void;
+}
+
+export function BulkSheet({ aside, onClose }: Props): ReactNode {
   const { role } = useMe().operator;
   const tabs = TABS.filter(({ value }) => maySendJob(role, value));
   const [kind, setKind] = useState(tabs[0]!.value);
@@ -51,10 +54,12 @@ export function BulkSheet({ onClose }: { onClose: () => void }): ReactNode {
   const ids = useSelectedIds();
   const vehicles = useLiveVehicles(ids);
   const sending = useSendJob((job) => {
-    // So that the next job cannot hit the last street.
-    clearSelection();
+    // So that the next job cannot hit the last street. What was picked during a slow reply stays.
+    deselect(job.vehicleIds);
     openJob(job);
   });
+  const offline = useOffline();
+  if (aside) return null;
 
   const { change } = readTagDraft(tagDraft);
   const works: Record<JobWork["kind"], JobWork | undefined> = {
@@ -63,7 +68,10 @@ export function BulkSheet({ onClose }: { onClose: () => void }): ReactNode {
     mode: mode && { kind: "mode", payload: { mode } },
   };
   const work = works[kind];
-  const send = (): void => work && sending.mutate({ work, vehicleIds: [...ids] });
+  const request = work && { work, vehicleIds: [...ids] };
+  const send = (): void => request && sending.mutate(request);
+  // Retry asks no second question, so it is only for the very request that the sheet shows.
+  const mayRetry = !offline && JSON.stringify(request) === JSON.stringify(sending.variables);
   const count = countOf(ids.size, "vehicle");
 
   return (
@@ -87,10 +95,7 @@ export function BulkSheet({ onClose }: { onClose: () => void }): ReactNode {
               <ReserveSelection />
             </Row>
           )}
-          <FailureNotice
-            error={sending.error}
-            onRetry={() => sending.variables && sending.mutate(sending.variables)}
-          />
+          <FailureNotice error={sending.error} {...(mayRetry && { onRetry: send })} />
           <OfflineBanner message="Nothing can be sent." />
         </>
       }

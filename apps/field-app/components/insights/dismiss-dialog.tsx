@@ -1,7 +1,9 @@
 import type { Insight } from "@kerbhound/domain/insight";
 import type { ReactNode } from "react";
 
+import { inUnits } from "../../lib/format/quantities";
 import { useDismissInsight } from "../../lib/insights/use-insights";
+import { useUnits } from "../../lib/settings/preferences-store";
 import { FailureNotice } from "../ui/notice";
 import { QuestionDialog } from "../ui/question-dialog";
 
@@ -13,10 +15,11 @@ interface Props {
 
 export function DismissDialog({ insight, onDismissed, onCancel }: Props): ReactNode {
   const dismiss = useDismissInsight(onDismissed);
+  const title = inUnits(insight.title, useUnits());
   return (
     <QuestionDialog
       title="Dismiss this insight?"
-      message={`“${insight.title}” leaves everyone's feed. It comes back after 24 hours if it is still true.`}
+      message={`“${title}” leaves everyone's feed. It comes back after 24 hours if it is still true.`}
       confirm={{
         label: "Dismiss for 24 hours",
         busy: dismiss.isPending,

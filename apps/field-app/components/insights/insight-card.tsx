@@ -1,16 +1,16 @@
 import type { Insight } from "@kerbhound/domain/insight";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useOffline } from "../../lib/backend/connection-store";
-import { dotted } from "../../lib/format/quantities";
+import { dotted, inUnits } from "../../lib/format/quantities";
 import { useDistanceAway } from "../../lib/format/use-formats";
 import { useShowInsight } from "../../lib/insights/open-insight";
 import { taskForInsight } from "../../lib/insights/task-for-insight";
 import { useIsSupervisor } from "../../lib/session/use-me";
+import { useUnits } from "../../lib/settings/preferences-store";
 import { openTaskEditor } from "../../lib/tasks/open-task";
 import { CARD_GAP } from "../../lib/theme/metrics";
-import { joinStyles, themedStyles } from "../../lib/theme/themed-styles";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { DashedRule } from "../ui/dashed-rule";
@@ -32,17 +32,19 @@ export const InsightCard = memo(function InsightCard({
   unseen,
   onDismiss,
 }: Props): ReactNode {
-  const styles = useStyles();
   const supervisor = useIsSupervisor();
   const offline = useOffline();
   const show = useShowInsight();
   const away = useDistanceAway(insight);
-  const { title, message, demand } = insight;
+  const units = useUnits();
+  const title = inUnits(insight.title, units);
+  const { demand } = insight;
   return (
     <Card
       role="article"
       aria-label={unseen ? `${title}, new` : title}
-      style={joinStyles(styles, "card", { unseen })}
+      edge={unseen && "brand"}
+      style={styles.card}
     >
       <Row gap={0}>
         <Column grow>
@@ -65,7 +67,7 @@ export const InsightCard = memo(function InsightCard({
           {title}
         </Text>
         <Text kind="label" ink="secondary">
-          {dotted(away && `${away} away`, message)}
+          {dotted(away && `${away} away`, inUnits(insight.message, units))}
         </Text>
       </Column>
       {demand && <DemandChart hours={demand.hours} />}
@@ -86,9 +88,8 @@ export const InsightCard = memo(function InsightCard({
   );
 });
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { marginBottom: CARD_GAP },
-  unseen: { borderLeftWidth: 3, borderLeftColor: palette.ink.brand, paddingLeft: 12 },
   // The button's target reaches into the card's padding.
   corner: { marginVertical: -12, marginRight: -12 },
-}));
+});

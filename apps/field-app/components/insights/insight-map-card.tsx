@@ -5,12 +5,14 @@ import type { ReactNode } from "react";
 import { isRefusal } from "../../lib/backend/call-failure";
 import { useOffline } from "../../lib/backend/connection-store";
 import { findVehicles } from "../../lib/fleet/find-vehicle";
+import { inUnits } from "../../lib/format/quantities";
 import { useAge } from "../../lib/format/use-formats";
 import { taskForInsight } from "../../lib/insights/task-for-insight";
 import { useInsightSpotlight } from "../../lib/insights/use-insight-spotlight";
 import { useInsight } from "../../lib/insights/use-insights";
 import type { SpotlightCaption } from "../../lib/map/map-store";
 import { useIsSupervisor } from "../../lib/session/use-me";
+import { useUnits } from "../../lib/settings/preferences-store";
 import { openTaskEditor } from "../../lib/tasks/open-task";
 import { SpotlightCard } from "../map/spotlight-card";
 import { NotLoaded, type Loadable } from "../ui/loaded";
@@ -49,6 +51,7 @@ export function InsightMapCard({ id, fleet }: { id: string; fleet: LiveFleet }):
   const insight = query.data;
   const supervisor = useIsSupervisor();
   const offline = useOffline();
+  const units = useUnits();
   useInsightSpotlight(insight, fleet);
   if (!insight) return <AwaitedInsight query={query} />;
 
@@ -62,8 +65,8 @@ export function InsightMapCard({ id, fleet }: { id: string; fleet: LiveFleet }):
     <SpotlightCard
       lead={<InsightByline insight={insight} />}
       caption={{
-        title: insight.title,
-        note: insight.message,
+        title: inUnits(insight.title, units),
+        note: inUnits(insight.message, units),
         ...(supervisor && open && { action }),
       }}
       vehicles={findVehicles(fleet, insight.vehicleIds)}

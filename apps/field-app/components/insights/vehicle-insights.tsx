@@ -2,7 +2,9 @@ import type { VehicleDetail } from "@kerbhound/domain/vehicle-detail";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { inUnits } from "../../lib/format/quantities";
 import { useShowInsight } from "../../lib/insights/open-insight";
+import { useUnits } from "../../lib/settings/preferences-store";
 import { RowCard, Section } from "../ui/card";
 import { FactRow } from "../ui/fact-row";
 import { Icon } from "../ui/icon";
@@ -13,6 +15,7 @@ import { InsightByline } from "./insight-byline";
 
 export function VehicleInsights({ vehicle: { insights } }: { vehicle: VehicleDetail }): ReactNode {
   const show = useShowInsight();
+  const units = useUnits();
   return (
     <Section title="Insight flags">
       <RowCard>
@@ -27,9 +30,9 @@ export function VehicleInsights({ vehicle: { insights } }: { vehicle: VehicleDet
             <InsightByline insight={insight} />
             <Row>
               <Column grow gap={2}>
-                <Text kind="bodyStrong">{insight.title}</Text>
+                <Text kind="bodyStrong">{inUnits(insight.title, units)}</Text>
                 <Text kind="label" ink="secondary">
-                  {insight.message}
+                  {inUnits(insight.message, units)}
                 </Text>
               </Column>
               <Icon name="chevron-forward" size={16} ink="secondary" />

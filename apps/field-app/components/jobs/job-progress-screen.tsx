@@ -22,6 +22,7 @@ import { goBack, goToTabs } from "../../lib/navigation/go-back";
 import { replaceSelection } from "../../lib/selection/selection-store";
 import { useMe } from "../../lib/session/use-me";
 import { Button } from "../ui/button";
+import { DoubleTapShield } from "../ui/double-tap-shield";
 import { Row } from "../ui/layout";
 import { Loaded } from "../ui/loaded";
 import { FailureNotice, Notice } from "../ui/notice";
@@ -133,6 +134,7 @@ export function JobProgressScreen(): ReactNode {
               onSend={sendRetry}
             />
           )}
+          <DoubleTapShield />
         </>
       }
     >

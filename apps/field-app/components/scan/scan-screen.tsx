@@ -41,13 +41,14 @@ export function ScanScreen(): ReactNode {
   const last = useRef({ text: "", atMs: 0 });
 
   function handleScan(text: string): void {
+    if (!fleet) return setStatus({ tone: "warning", message: "The fleet has not loaded yet." });
     const repeated = text === last.current.text && Date.now() - last.current.atMs < OUT_OF_VIEW_MS;
     last.current = { text, atMs: Date.now() };
     const { ids, sheet, overflow } = useSelectionStore.getState();
     // Behind a sheet, a stray code must not join the vehicles that the user is about to act on.
     if (repeated || sheet || overflow) return;
 
-    const vehicle = vehicleScanned(fleet?.vehicles ?? [], text);
+    const vehicle = vehicleScanned(fleet.vehicles, text);
     if (!vehicle) {
       buzzOutcome(false);
       setStatus({ tone: "danger", message: `Not a vehicle of this fleet: ${text.slice(0, 80)}` });

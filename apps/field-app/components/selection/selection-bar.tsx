@@ -8,7 +8,7 @@ import { findVehicles } from "../../lib/fleet/find-vehicle";
 import { useFleetQuery } from "../../lib/fleet/use-live-fleet";
 import { useBackButton } from "../../lib/navigation/use-back-button";
 import {
-  clearSelection,
+  clearSelectionWithUndo,
   showSelectionSheet,
   useSelectedIds,
 } from "../../lib/selection/selection-store";
@@ -31,12 +31,12 @@ export const SelectionBar = memo(function SelectionBar({
     select: (fleet) =>
       ids.size - findVehicles(fleet, ids).filter(searchHitTest(fleet, filters)).length,
   });
-  useBackButton(onBack ?? (ids.size > 0 ? clearSelection : null));
+  useBackButton(onBack ?? (ids.size > 0 ? clearSelectionWithUndo : null));
   if (ids.size === 0) return null;
 
   return (
     <BottomBar>
-      <SquareButton name="Clear selection" icon="close" onPress={clearSelection} />
+      <SquareButton name="Clear selection" icon="close" onPress={clearSelectionWithUndo} />
       <Touchable onPress={() => showSelectionSheet("review")} style={styles.summary}>
         <Text kind="section">{`${ids.size} selected`}</Text>
         <Text kind="label" ink="secondary" numberOfLines={1}>

@@ -15,11 +15,11 @@ export function SelectionSheets(): ReactNode {
   const sheet = useSelectionStore((state) => state.sheet);
   const overflow = useSelectionStore((state) => state.overflow);
   const pathname = usePathname();
-  useEffect(() => closeSheet, [pathname]);
+  useEffect(() => () => useSelectionStore.setState({ sheet: null, overflow: null }), [pathname]);
   return (
     <>
       {sheet === "review" && <ReviewSheet onClose={closeSheet} />}
-      {sheet === "actions" && <BulkSheet onClose={closeSheet} />}
+      {sheet && <BulkSheet aside={sheet === "review"} onClose={closeSheet} />}
       {overflow && <OverflowDialog vehicles={overflow} />}
     </>
   );

@@ -2,7 +2,7 @@ import { notInSpotSchema } from "@kerbhound/domain/reservation";
 import type { ReactNode } from "react";
 
 import { isRefusal } from "../../lib/backend/call-failure";
-import { dotted, formatDistance } from "../../lib/format/quantities";
+import { inUnits } from "../../lib/format/quantities";
 import { useAge } from "../../lib/format/use-formats";
 import { useUnits } from "../../lib/settings/preferences-store";
 import { FailureNotice, Notice } from "../ui/notice";
@@ -19,9 +19,7 @@ export function ReleaseFailure({
   const details = isRefusal(error) ? notInSpotSchema.safeParse(error.details).data : undefined;
   const fixAge = useAge(details?.fixAt);
   if (!details?.metresAway) return <FailureNotice error={error} onRetry={onRetry} />;
-  const note = dotted(
-    units !== "metric" && formatDistance(details.metresAway, units),
-    `GPS fix ${fixAge}`,
+  return (
+    <Notice tone="danger" message={inUnits(error.message, units)} note={`GPS fix ${fixAge}`} />
   );
-  return <Notice tone="danger" message={error.message} note={note} />;
 }

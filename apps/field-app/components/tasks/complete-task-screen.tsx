@@ -7,6 +7,7 @@ import { useController, useForm } from "react-hook-form";
 
 import { useLiveVehicles } from "../../lib/fleet/use-live-fleet";
 import { countOf, firstFew } from "../../lib/format/quantities";
+import { usePastDoubleTap } from "../../lib/navigation/use-past-double-tap";
 import type { PhotoSource } from "../../lib/services/photo-picker";
 import { useServices } from "../../lib/services/services";
 import { useMe } from "../../lib/session/use-me";
@@ -27,21 +28,10 @@ import { LinkedTask, PendingScreen } from "./linked-task";
 import { TaskPhoto } from "./task-photo";
 
 const TITLE = "Complete task";
-const DOUBLE_TAP_MS = 400;
 const PHOTO_SOURCES = [
   { source: "camera", label: "Take photo", icon: "camera-outline" },
   { source: "library", label: "Choose photo", icon: "images-outline" },
 ] as const;
-
-/** The form's button comes up under the one that opened it, and done cannot be undone. */
-function usePastDoubleTap(): boolean {
-  const [past, setPast] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setPast(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return past;
-}
 
 function CompletionForm({ task, kept }: { task: Task; kept: TaskCompletion }): ReactNode {
   const { control, handleSubmit, formState } = useForm({
@@ -60,6 +50,7 @@ function CompletionForm({ task, kept }: { task: Task; kept: TaskCompletion }): R
   // As the form opened, so that a vehicle added meanwhile is not signed off unseen.
   const [vehicleIds] = useState(task.vehicleIds);
   const codes = useLiveVehicles(vehicleIds).map(({ code }) => code);
+  // The form's button comes up under the one that opened it, and done cannot be undone.
   const ready = usePastDoubleTap() && !picking.isPending;
   const queuing = useQueueWork();
   const queued = queuing.isSuccess;

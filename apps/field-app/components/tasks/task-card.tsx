@@ -1,5 +1,6 @@
 import { isOverdue } from "@kerbhound/domain/task-rules";
 import { memo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { useOffline } from "../../lib/backend/connection-store";
 import { useTicking } from "../../lib/backend/server-clock";
@@ -12,7 +13,6 @@ import { placeOfTask, type ShownTask } from "../../lib/tasks/shown-task";
 import { describeDue, TASK_STATUS_LOOKS, UNASSIGNED } from "../../lib/tasks/task-labels";
 import type { IconName } from "../../lib/theme/look";
 import { CARD_GAP, TOUCH } from "../../lib/theme/metrics";
-import { joinStyles, themedStyles } from "../../lib/theme/themed-styles";
 import { Card } from "../ui/card";
 import { DashedRule } from "../ui/dashed-rule";
 import { Icon } from "../ui/icon";
@@ -35,12 +35,7 @@ function Fact({
   return (
     <Row gap={6}>
       <Icon name={icon} size={16} ink={ink} />
-      <Text
-        kind={urgent ? "labelStrong" : "label"}
-        ink={ink}
-        numberOfLines={1}
-        style={useStyles().fact}
-      >
+      <Text kind={urgent ? "labelStrong" : "label"} ink={ink} numberOfLines={1} style={styles.fact}>
         {text}
       </Text>
     </Row>
@@ -77,12 +72,11 @@ function summaryOf({ waiting, completionNotes, notes }: ShownTask): string {
 }
 
 export const TaskCard = memo(function TaskCard({ task }: { task: ShownTask }): ReactNode {
-  const styles = useStyles();
   const overdue = useTicking((nowMs) => isOverdue(task, nowMs));
   const mine = task.assigneeId === useMe().operator.id;
   const summary = summaryOf(task);
   return (
-    <Card role="group" aria-label={task.title} style={joinStyles(styles, "card", { overdue })}>
+    <Card role="group" aria-label={task.title} edge={overdue && "danger"} style={styles.card}>
       <Touchable onPress={() => openTask(task)} style={styles.head}>
         <Row>
           <Row grow wrap gap={6}>
@@ -118,11 +112,10 @@ export const TaskCard = memo(function TaskCard({ task }: { task: ShownTask }): R
   );
 });
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { marginBottom: CARD_GAP, paddingBottom: 10 },
-  overdue: { borderLeftWidth: 3, borderLeftColor: palette.ink.danger, paddingLeft: 12 },
   // The target reaches into the card's padding.
   head: { gap: 8, margin: -12, padding: 12 },
   foot: { minHeight: TOUCH + 2 },
   fact: { flex: 1 },
-}));
+});

@@ -5,9 +5,9 @@ import { StyleSheet } from "react-native";
 
 import { useOffline } from "../../lib/backend/connection-store";
 import type { PagedRead } from "../../lib/backend/use-read";
-import { formatCount } from "../../lib/format/quantities";
 import type { ShownTask } from "../../lib/tasks/shown-task";
 import { NO_CHIPS, useTaskList } from "../../lib/tasks/use-task-list";
+import { HiddenHits } from "../filters/hidden-hits";
 import { Button } from "../ui/button";
 import { ChangesButton } from "../ui/changes-button";
 import { Column } from "../ui/layout";
@@ -79,14 +79,7 @@ export const TaskList = memo(function TaskList({ held, query, text }: Props): Re
           <Column gap={8} style={styles.notices}>
             <RefreshFailure query={query} />
             <QueueNotices />
-            {hiddenCount > 0 && (
-              <Notice
-                tone="warning"
-                icon="eye-off"
-                message={`${formatCount(hiddenCount)} hidden by filters`}
-                action={{ label: "Show", onPress: () => setChips(NO_CHIPS) }}
-              />
-            )}
+            <HiddenHits count={hiddenCount} onShow={() => setChips(NO_CHIPS)} />
           </Column>
         }
         ListFooterComponent={

@@ -2,12 +2,16 @@ import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 
 import { RADIUS } from "../../lib/theme/metrics";
-import { joinStyles, themedStyles } from "../../lib/theme/themed-styles";
+import type { Tone } from "../../lib/theme/palette";
+import { joinStyles, themedStyles, usePalette } from "../../lib/theme/themed-styles";
 import { Column } from "./layout";
 import { Text } from "./text";
 
-export function Card({ style, ...rest }: ViewProps): ReactNode {
-  return <View style={[joinStyles(useStyles(), "card", "padded"), style]} {...rest} />;
+/** An `edge` marks it out among its neighbours. */
+export function Card({ edge, style, ...rest }: ViewProps & { edge?: Tone | false }): ReactNode {
+  const { ink } = usePalette();
+  const look = joinStyles(useStyles(), "card", "padded", { edged: !!edge });
+  return <View style={[look, edge && { borderLeftColor: ink[edge] }, style]} {...rest} />;
 }
 
 /** A card of rows with a hairline between them. */
@@ -61,6 +65,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
   },
   padded: { padding: 14, gap: 8 },
+  edged: { borderLeftWidth: 3, paddingLeft: 12 },
   clipped: { overflow: "hidden" },
   hairline: { height: 1, backgroundColor: palette.hairline },
   slice: {

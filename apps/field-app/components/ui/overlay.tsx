@@ -10,6 +10,7 @@ import {
 import { Modal, Portal } from "react-native-paper";
 
 import { RADIUS } from "../../lib/theme/metrics";
+import { DoubleTapShield } from "./double-tap-shield";
 
 interface Props {
   onClose: () => void;
@@ -38,6 +39,7 @@ export function Overlay({ onClose, maxWidth, margin = 0, style, children }: Prop
       >
         {children}
       </Modal>
+      <DoubleTapShield />
     </Portal>
   );
 }

@@ -10,12 +10,12 @@ import { useStaleness } from "../../lib/fleet/use-staleness";
 import { useVehicleSearch } from "../../lib/fleet/use-vehicle-search";
 import { countOf, formatCount } from "../../lib/format/quantities";
 import { FilterChips } from "../filters/filter-chips";
+import { HiddenHits } from "../filters/hidden-hits";
 import { MissingCodes } from "../search/missing-codes";
 import { VehicleSearchBox } from "../search/vehicle-search-box";
 import { SelectionBar } from "../selection/selection-bar";
 import { BlankSlate } from "../ui/blank-slate";
 import { NotLoaded, RefreshFailure, type Loadable } from "../ui/loaded";
-import { Notice } from "../ui/notice";
 import { ScrollBody, TabScreen, Toolbar } from "../ui/screen";
 import { SquareButton } from "../ui/square-button";
 import { NoVehicles } from "../vehicles/no-vehicles";
@@ -68,14 +68,7 @@ function VehicleList({ fleet, query }: { fleet: LiveFleet; query: Loadable<unkno
         header={
           <View style={(hiddenCount > 0 || !!result?.missing.length) && styles.notices}>
             <MissingCodes codes={result?.missing ?? []} />
-            {hiddenCount > 0 && (
-              <Notice
-                tone="warning"
-                icon="eye-off"
-                message={`${formatCount(hiddenCount)} hidden by filters`}
-                action={{ label: "Show", onPress: () => setLiftedFor(question) }}
-              />
-            )}
+            <HiddenHits count={hiddenCount} onShow={() => setLiftedFor(question)} />
           </View>
         }
         empty={result?.hits.length === 0 ? noSuchCode : <NoVehicles fleet={fleet} />}

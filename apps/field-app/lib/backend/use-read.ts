@@ -9,6 +9,7 @@ import {
 } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
+import type { SavedCopy } from "../storage/use-saved-copy";
 import { useBackend, type Call } from "./backend";
 
 /** Keys follow paths, so invalidating `pathKey("/tasks")` refreshes every list and detail under it. */
@@ -37,15 +38,27 @@ export function useRead<Reply>(
 
 export type PagedRead<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
-/** The same for a list that is paged with `?after=`. */
+interface PagedOptions<Page> {
+  refetchInterval?: number;
+  enabled?: boolean;
+  copy?: SavedCopy<Page>;
+}
+
+/** The same for a list that is paged with `?after=`. A `copy` holds its first page. */
 export function usePagedRead<Page extends Paged<unknown>>(
   call: Call<Page>,
-  options: { refetchInterval?: number; enabled?: boolean } = {},
+  { copy, ...options }: PagedOptions<Page> = {},
 ): PagedRead<Page> {
   const backend = useBackend();
   return useInfiniteQuery({
     queryKey: [...pathKey(call.path), { ...call.params, paged: true }],
-    queryFn: ({ pageParam }) => backend({ ...call, params: { ...call.params, after: pageParam } }),
+    queryFn: async (query) => {
+      const after = query.pageParam;
+      await copy?.show(query, (page) => ({ pages: [page], pageParams: [null] }));
+      const page = await backend({ ...call, params: { ...call.params, after } });
+      if (after === null) copy?.keep(page);
+      return page;
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page: Page) => page.next,
     subscribed: useIsFocused(),

@@ -35,6 +35,19 @@ export function formatDistance(metres: number, units: Units): string {
   return `${figure} ${unit}`;
 }
 
+/** Only where a sentence measures something, so that a spot named "5 km Road" keeps its name. */
+const STATED_DISTANCE = /\b(?:within|over|min and) \d+ m\b|[\d.]+ k?m away/g;
+
+/** The server words its distances in metres, for everyone alike. */
+export function inUnits(sentence: string, units: Units): string {
+  if (units === "metric") return sentence;
+  return sentence.replace(STATED_DISTANCE, (phrase) =>
+    phrase.replace(/([\d.]+) (k?)m/, (_, figure: string, kilo: string) =>
+      formatDistance(Number(figure) * (kilo ? 1000 : 1), units),
+    ),
+  );
+}
+
 /** "V-0042, V-0566, V-0871 +21". */
 export function firstFew(names: readonly string[], most: number): string {
   const rest = names.length - most;

@@ -14,6 +14,7 @@ import { pathKey, pathTo, usePagedRead, useRead, type PagedRead } from "../backe
 import { useWrite, type Write } from "../backend/use-write";
 import { refreshVehicles } from "../fleet/use-live-fleet";
 import { showReceipt } from "../receipts/receipt-store";
+import { useSavedCopy } from "../storage/use-saved-copy";
 
 /** The engine runs only every 5 minutes, and a push refreshes these at once. */
 const REFRESH_MS = 20 * SECOND_MS;
@@ -23,9 +24,10 @@ export function refreshInsights(client: QueryClient): Promise<void> {
 }
 
 function useInsightPages(kind: InsightKind | undefined): PagedRead<InsightPage> {
+  const copy = useSavedCopy("insights", insightPageSchema);
   return usePagedRead(
     { path: "/insights", params: { kind }, reply: insightPageSchema },
-    { refetchInterval: REFRESH_MS },
+    { refetchInterval: REFRESH_MS, ...(!kind && { copy }) },
   );
 }
 

@@ -1,11 +1,13 @@
 import { MAX_JOB_VEHICLES } from "@kerbhound/domain/bulk-job";
 import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
 import { sortVehicles } from "@kerbhound/domain/vehicle-order";
+import { z } from "zod";
 
 import { usePositionStore } from "../location/my-position";
 import { useMapStore } from "../map/map-store";
 import { useStoreInView } from "../navigation/use-store-in-view";
 import { buzzPick } from "../receipts/haptics";
+import { showReceipt } from "../receipts/receipt-store";
 import { createSessionBoundStore } from "../session/session-store";
 
 interface SelectionState {
@@ -14,6 +16,13 @@ interface SelectionState {
   overflow: readonly LiveVehicle[] | null;
   sheet: "review" | "actions" | null;
 }
+
+export const savedSelectionSchema = z.object({
+  ids: z.codec(z.array(z.string()).max(MAX_JOB_VEHICLES), z.set(z.string()), {
+    decode: (ids) => new Set(ids),
+    encode: (ids) => [...ids],
+  }),
+});
 
 /** One selection serves the map, the list and the scanner. It holds ids, so polls cannot disturb it. */
 export const useSelectionStore = createSessionBoundStore<SelectionState>({
@@ -47,6 +56,22 @@ export function clearSelection(): void {
   replaceSelection([]);
 }
 
+/** For the button and the back gesture, where one slip of a glove would cost a long pick. */
+export function clearSelectionWithUndo(): void {
+  const ids = [...useSelectionStore.getState().ids];
+  clearSelection();
+  if (ids.length < 2) return;
+  showReceipt({
+    message: `Selection of ${ids.length} cleared`,
+    action: { label: "Undo", onPress: () => replaceSelection(ids) },
+  });
+}
+
+export function deselect(ids: readonly string[]): void {
+  const leaving = new Set(ids);
+  replaceSelection([...useSelectionStore.getState().ids].filter((id) => !leaving.has(id)));
+}
+
 function notYetSelected(vehicles: readonly LiveVehicle[]): LiveVehicle[] {
   const { ids } = useSelectionStore.getState();
   return vehicles.filter(({ id }) => !ids.has(id));
@@ -74,6 +99,5 @@ export function selectNearest(vehicles: readonly LiveVehicle[]): void {
 /** Selects the vehicles, or lets them go if all of them are selected already. */
 export function toggleSelected(vehicles: readonly LiveVehicle[]): void {
   if (notYetSelected(vehicles).length > 0) return select(vehicles);
-  const leaving = new Set(vehicles.map(({ id }) => id));
-  replaceSelection([...useSelectionStore.getState().ids].filter((id) => !leaving.has(id)));
+  deselect(vehicles.map(({ id }) => id));
 }

@@ -6,6 +6,7 @@ import { useConnectionStore } from "../backend/connection-store";
 import { useClockStore } from "../backend/server-clock";
 import { savedFiltersSchema, useFilterStore } from "../filters/filter-store";
 import { savedMapSchema, useMapStore } from "../map/map-store";
+import { savedSelectionSchema, useSelectionStore } from "../selection/selection-store";
 import { useServices } from "../services/services";
 import { preferencesSchema, usePreferencesStore } from "../settings/preferences-store";
 import { cacheKey, remember } from "../storage/saved-json";
@@ -25,6 +26,7 @@ export function useLaunch(): boolean {
       remember(storage, "clock", useClockStore, z.object({ offsetMs: z.number() })),
       remember(storage, cacheKey("filters"), useFilterStore, savedFiltersSchema),
       remember(storage, cacheKey("map"), useMapStore, savedMapSchema),
+      remember(storage, cacheKey("selection"), useSelectionStore, savedSelectionSchema),
     ]).then(() => {
       setLaunched(true);
       hideSplash();

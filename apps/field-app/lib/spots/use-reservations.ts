@@ -14,8 +14,10 @@ import { isRefusal } from "../backend/call-failure";
 import { pathTo } from "../backend/use-read";
 import { useWrite, type Write } from "../backend/use-write";
 import { refreshVehicles } from "../fleet/use-live-fleet";
+import { inUnits } from "../format/quantities";
 import { buzzOutcome } from "../receipts/haptics";
 import { showReceipt, type Receipt } from "../receipts/receipt-store";
+import { useUnits } from "../settings/preferences-store";
 import { openSpot } from "./open-spot";
 import { describeRelease, nameVehicles } from "./spot-wording";
 import { refreshSpots } from "./use-spots";
@@ -26,13 +28,14 @@ function useHoldWrite<Input, Reply>(
   onDone?: () => void,
 ): Write<Input, Reply> {
   const client = useQueryClient();
+  const units = useUnits();
   return useWrite({
     call,
     // Later than this, the first try's reply would no longer say how the hold stands.
     retryWithinMs: MINUTE_MS,
     onSuccess: (reply, input) => {
       const receipt = receiptFor(reply, input);
-      showReceipt(receipt);
+      showReceipt({ ...receipt, message: inUnits(receipt.message, units) });
       buzzOutcome(!receipt.failed);
       onDone?.();
     },

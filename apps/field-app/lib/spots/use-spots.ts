@@ -21,9 +21,7 @@ import { isRefusal } from "../backend/call-failure";
 import { pathKey, pathTo, useRead } from "../backend/use-read";
 import { useWrite, type Write } from "../backend/use-write";
 import { POLL_MS } from "../fleet/use-fleet-polling";
-import { useServices } from "../services/services";
-import { useMe } from "../session/use-me";
-import { cacheKey, readSaved, save } from "../storage/saved-json";
+import { useSavedCopy } from "../storage/use-saved-copy";
 
 const SPOTS_KEY = pathKey("/spots");
 /** The list is whole at every read, and its counts change far more slowly than positions. */
@@ -32,15 +30,13 @@ const LIST_POLL_MS = 15 * SECOND_MS;
 /** It starts from a saved copy, so spots show with no network. Unless `enabled`, it only watches. */
 export function useSpots({ enabled = true }: { enabled?: boolean } = {}): UseQueryResult<SpotList> {
   const backend = useBackend();
-  const { storage } = useServices();
-  const savedKey = cacheKey(`spots/${useMe().fleet.id}`);
+  const copy = useSavedCopy("spots", spotListSchema);
   return useQuery({
     queryKey: SPOTS_KEY,
-    queryFn: async ({ client }) => {
-      if (!client.getQueryData(SPOTS_KEY))
-        client.setQueryData(SPOTS_KEY, await readSaved(storage, savedKey, spotListSchema));
+    queryFn: async (query) => {
+      await copy.show(query);
       const list = await backend({ path: "/spots", reply: spotListSchema });
-      save(storage, savedKey, list);
+      copy.keep(list);
       return list;
     },
     enabled,

@@ -43,6 +43,7 @@ export async function remember<State extends object>(
   const fields = Object.keys(schema.shape) as (keyof State)[];
   store.subscribe((state, before) => {
     if (fields.every((field) => state[field] === before[field])) return;
-    save(storage, key, Object.fromEntries(fields.map((field) => [field, state[field]])));
+    const { data } = (schema as z.ZodType).safeEncode(state);
+    if (data) save(storage, key, data);
   });
 }

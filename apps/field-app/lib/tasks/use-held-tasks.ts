@@ -17,16 +17,14 @@ import { useIsFocused } from "expo-router";
 import { useMemo } from "react";
 
 import { useBackend } from "../backend/backend";
-import { useServices } from "../services/services";
-import { useMe } from "../session/use-me";
-import { cacheKey, readSaved } from "../storage/saved-json";
+import { useSavedCopy, type SavedCopy } from "../storage/use-saved-copy";
 import { withQueue, type ShownTask } from "./shown-task";
 import { useQueueState } from "./use-task-queue";
 
 const HELD_TASKS_KEY = ["held-tasks"];
 
-export function savedTasksKey(fleetId: string): string {
-  return cacheKey(`tasks/${fleetId}`);
+export function useSavedTasks(): SavedCopy<HeldTasks> {
+  return useSavedCopy("tasks", heldTasksSchema);
 }
 
 /** Only watches, unless the options say otherwise: `useTaskSync` does the fetching for all. */
@@ -34,14 +32,12 @@ export function useHeldTasksQuery(
   options: Omit<UseQueryOptions<HeldTasks>, "queryKey"> = {},
 ): UseQueryResult<HeldTasks> {
   const backend = useBackend();
-  const { storage } = useServices();
-  const savedKey = savedTasksKey(useMe().fleet.id);
+  const copy = useSavedTasks();
   return useQuery({
     queryKey: HELD_TASKS_KEY,
-    queryFn: async ({ client }) => {
+    queryFn: async ({ client, queryKey }) => {
       const held = (): HeldTasks | undefined => client.getQueryData(HELD_TASKS_KEY);
-      if (!held())
-        client.setQueryData(HELD_TASKS_KEY, await readSaved(storage, savedKey, heldTasksSchema));
+      await copy.show({ client, queryKey });
       const params = { since: held()?.cursor };
       const feed = await backend({ path: "/tasks/feed", params, reply: taskFeedSchema });
       return applyTaskFeed(held(), feed);

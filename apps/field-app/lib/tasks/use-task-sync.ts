@@ -5,12 +5,10 @@ import { useCallback, useEffect } from "react";
 import { useBackend } from "../backend/backend";
 import { useOffline } from "../backend/connection-store";
 import { showReceipt } from "../receipts/receipt-store";
-import { useServices } from "../services/services";
 import { useSessionStore } from "../session/session-store";
 import { useMe } from "../session/use-me";
-import { save } from "../storage/saved-json";
 import { openTask } from "./open-task";
-import { holdTask, refreshTasks, savedTasksKey, useHeldTasksQuery } from "./use-held-tasks";
+import { holdTask, refreshTasks, useHeldTasksQuery, useSavedTasks } from "./use-held-tasks";
 import { useQueueState, useTaskQueue } from "./use-task-queue";
 
 const TASK_POLL_MS = 5 * SECOND_MS;
@@ -50,11 +48,10 @@ export function useTaskSync(): void {
     enabled: true,
     refetchInterval: TASK_POLL_MS,
   });
-  const { storage } = useServices();
-  const fleetId = useMe().fleet.id;
+  const copy = useSavedTasks();
   useEffect(() => {
-    if (data) save(storage, savedTasksKey(fleetId), data);
-  }, [storage, fleetId, data]);
+    if (data) copy.keep(data);
+  }, [copy, data]);
 
   const queue = useTaskQueue();
   const sendQueue = useSendQueue();
