@@ -15,6 +15,13 @@ import {
 } from "./support/screen.ts";
 
 const card = (page, name?: string) => page.getByRole("article", { name });
+/** From the top down, which in a recycling list is not the document's order. */
+const cardNames = (page) =>
+  card(page).evaluateAll((cards) =>
+    cards
+      .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
+      .map(({ ariaLabel }) => ariaLabel),
+  );
 
 test("the feed starts empty, counts what is new, filters by kind, and opens with no network", async ({
   page,
@@ -35,8 +42,7 @@ test("the feed starts empty, counts what is new, filters by kind, and opens with
   await tab(page, "Insights, 1").tap();
   await expect(shown(page, /^1 new · analysed/)).toBeVisible();
   await expect(tab(page, "Insights")).toBeVisible();
-  await expect(card(page).first()).toHaveAccessibleName(`${newer.title}, new`);
-  await expect(card(page).last()).toHaveAccessibleName(older.title);
+  await expect.poll(() => cardNames(page)).toEqual([`${newer.title}, new`, older.title]);
 
   await button(page, "Battery 1").tap();
   await expect(heading(card(page))).toHaveText([older.title]);
@@ -46,7 +52,7 @@ test("the feed starts empty, counts what is new, filters by kind, and opens with
 
   await page.route(/\/api\//, (route) => route.abort());
   await page.reload();
-  await expect(heading(card(page))).toHaveText([newer.title, older.title]);
+  await expect.poll(() => cardNames(page)).toEqual([newer.title, older.title]);
 });
 
 test("Show on map frames the vehicles ready to select, from the feed and from a vehicle", async ({
