@@ -1,11 +1,13 @@
 import { mkdtemp, readFile, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { availableParallelism, tmpdir } from "node:os";
 import path from "node:path";
 
 import { LOGINS } from "../../../dev/stack/src/seed/logins.ts";
 import { APP, DEV_PHONE, expo } from "./expo-cli.ts";
 
 const COLD_EXPORT_MS = 15 * 60_000;
+// Left to itself, Metro uses one of two cores.
+const EVERY_CORE = `--max-workers=${availableParallelism()}`;
 const OUTSIDE_THE_PRODUCT = /^\/(dev|tests)\/|^\/(apps|packages)\/[^/]+\/tests\/|leaflet/;
 const DEV_WORDS = ["devPush", ...Object.values(LOGINS).map(({ email }) => email)];
 
@@ -15,7 +17,7 @@ async function exportBundles(project, platforms) {
   const read = (file) => readFile(path.join(folder, file));
   try {
     const chosen = platforms.map((platform) => `--platform=${platform}`);
-    await expo(project, ["export", "--output-dir", folder, "--source-maps", ...chosen]);
+    await expo(project, ["export", "--output-dir", folder, "--source-maps", EVERY_CORE, ...chosen]);
     const { fileMetadata } = JSON.parse(await read("metadata.json"));
     return await Promise.all(
       platforms.map(async (platform) => {
