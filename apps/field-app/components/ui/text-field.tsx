@@ -79,6 +79,11 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.sunken,
   },
   tall: { minHeight: 96, paddingVertical: 12, textAlignVertical: "top" },
-  focused: { borderColor: palette.ink.brand, outlineWidth: 1, outlineColor: palette.ink.brand },
+  focused: {
+    borderColor: palette.ink.brand,
+    outlineWidth: 1,
+    outlineOffset: -2,
+    outlineColor: palette.ink.brand,
+  },
   faulty: { borderColor: palette.ink.danger, outlineColor: palette.ink.danger },
 }));
