@@ -162,7 +162,7 @@ test("8,000 vehicles make few markers that add up, and a pick of them offers the
   await expect(shown(page, "200 selected")).toBeVisible();
 });
 
-test("a tick stays with its vehicle through 500 rows and a new order", async ({
+test("a tick stays with its vehicle through 640 rows and a new order", async ({
   page,
   fleet,
   signIn,
@@ -171,18 +171,18 @@ test("a tick stays with its vehicle through 500 rows and a new order", async ({
   await signIn(fleet.operator, "/vehicles");
   await tick(page, [vehicles[2]]);
   await page.mouse.move(200, 500);
+  const reached = button(page, /^V-0640 /);
   await expect(async () => {
     await page.mouse.wheel(0, 6000);
-    expect((await listedCodes(page))[0] > "V-0500").toBe(true);
+    await expect(reached).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(0);
 
-  const reached = button(page, new RegExp(`^${(await listedCodes(page))[8]} `));
   await button(page, "Job history").tap();
   await expect(shown(page, "No jobs yet")).toBeVisible();
   expect(await page.locator("[role=checkbox]").count(), "Rows in hiding").toBeLessThan(100);
   await button(page, "Back").tap();
-  await expect(reached).toBeVisible();
+  await expect(reached).toBeInViewport();
 
   for (const [order, first] of [
     ["Farthest first", "V-0640"],
