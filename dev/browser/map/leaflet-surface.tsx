@@ -1,8 +1,8 @@
 import { MAX_ZOOM, MIN_ZOOM } from "@kerbhound/field-app/lib/map/camera";
+import { useInView } from "@kerbhound/field-app/lib/navigation/in-view";
 import type { MapSurfaceProps } from "@kerbhound/field-app/lib/services/map-surface";
 import { FONT } from "@kerbhound/field-app/lib/theme/metrics";
 import { usePalette } from "@kerbhound/field-app/lib/theme/themed-styles";
-import { useIsFocused } from "expo-router";
 import L from "leaflet";
 import {
   useEffect,
@@ -72,7 +72,7 @@ export function LeafletSurface({
     return watchLongPress(opened, (place) => longPress(place));
   }, []);
   useEffect(() => () => void map?.remove(), [map]);
-  const inView = useIsFocused();
+  const inView = useInView();
   useEffect(() => void (inView && map?.invalidateSize()), [map, size.width, size.height, inView]);
   useEffect(() => {
     const ground = map && groundLayers(palette).addTo(map);

@@ -1,5 +1,5 @@
 import type { InsightKind } from "@kerbhound/domain/insight";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 
 import { dotted, formatCount } from "../../lib/format/quantities";
 import { useAge } from "../../lib/format/use-formats";
@@ -21,7 +21,7 @@ const noInsights = (
   />
 );
 
-export function InsightFeedScreen(): ReactNode {
+export const InsightFeedScreen = memo(function InsightFeedScreen(): ReactNode {
   const [kind, setKind] = useState<InsightKind>();
   const feed = useInsightFeed(kind);
   const { firstPage } = feed;
@@ -61,4 +61,4 @@ export function InsightFeedScreen(): ReactNode {
       />
     </TabScreen>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
-import { useMemo, useState, type ReactNode } from "react";
+import { memo, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -45,7 +45,7 @@ function finishLasso(vehicles: LiveVehicle[]): void {
   select(vehicles);
 }
 
-export function MapScreen(): ReactNode {
+export const MapScreen = memo(function MapScreen(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const query = useFleetQuery();
@@ -120,7 +120,7 @@ export function MapScreen(): ReactNode {
       {fleet && pileIds && <PileSheet fleet={fleet} ids={pileIds} />}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   ground: { flex: 1, backgroundColor: palette.map.land, userSelect: "none" },

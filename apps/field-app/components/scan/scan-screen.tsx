@@ -1,11 +1,12 @@
 import { SECOND_MS } from "@kerbhound/domain/durations";
 import { vehicleScanned } from "@kerbhound/domain/scanned-code";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLiveFleet } from "../../lib/fleet/use-live-fleet";
 import { goBack } from "../../lib/navigation/go-back";
+import { useInView } from "../../lib/navigation/in-view";
 import { buzzOutcome } from "../../lib/receipts/haptics";
 import { select, useSelectionStore } from "../../lib/selection/selection-store";
 import { useServices } from "../../lib/services/services";
@@ -68,7 +69,7 @@ export function ScanScreen(): ReactNode {
     <DetailScreen title="Scan a vehicle" offlineMessage="Scanning still works.">
       <Column grow gap={10} style={styles.body}>
         <View style={styles.viewfinder}>
-          {useIsFocused() && <CodeScanner torchOn={torchOn} onScan={handleScan} />}
+          {useInView() && <CodeScanner torchOn={torchOn} onScan={handleScan} />}
           <View style={styles.torch}>
             <SquareButton
               name="Torch"

@@ -7,6 +7,7 @@ import { useOpenTaskCount } from "../../lib/tasks/use-open-task-count";
 import { FONT } from "../../lib/theme/metrics";
 import { themedStyles, usePalette } from "../../lib/theme/themed-styles";
 import { Icon } from "../ui/icon";
+import { screenLayout } from "./screen-layout";
 
 const BAR_HEIGHT = 60;
 
@@ -35,6 +36,7 @@ export function MainTabs(): ReactNode {
   const styles = useStyles();
   return (
     <Tabs
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

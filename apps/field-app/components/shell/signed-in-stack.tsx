@@ -11,6 +11,7 @@ import { JobReceipts } from "../jobs/job-receipts";
 import { SelectionSheets } from "../selection/selection-sheets";
 import { TaskQueueSender } from "../tasks/task-queue-sender";
 import { ReceiptBar } from "./receipt-bar";
+import { screenLayout } from "./screen-layout";
 
 /** What goes on behind every screen. A component of its own, so that a poll renders nothing else. */
 function SessionUpkeep(): null {
@@ -30,7 +31,10 @@ export function SignedInStack(): ReactNode {
       <PushSession />
       <Portal.Host>
         {/* iOS 26 goes back on a swipe from anywhere, which would take a pan from a spot's map. */}
-        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
+        <Stack
+          screenLayout={screenLayout}
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        />
         <SelectionSheets />
       </Portal.Host>
       <ReceiptBar />

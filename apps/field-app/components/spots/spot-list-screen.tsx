@@ -1,10 +1,10 @@
 import type { Spot } from "@kerbhound/domain/spot";
 import { freeSlots } from "@kerbhound/domain/spot-rules";
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState, type ReactElement, type ReactNode } from "react";
+import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { countOf, dotted } from "../../lib/format/quantities";
+import { useVisit } from "../../lib/lists/use-visit";
 import { useMyPosition } from "../../lib/location/my-position";
 import { useIsSupervisor } from "../../lib/session/use-me";
 import { openSpotEditor } from "../../lib/spots/open-spot";
@@ -40,9 +40,7 @@ function summarise(spots: readonly Spot[]): string {
 function SpotBrowser({ spots, query }: { spots: Spot[]; query: Loadable<unknown> }): ReactNode {
   const [view, setView] = useState<"list" | "map">("list");
   const [text, setText] = useState("");
-  const [visit, setVisit] = useState(0);
-  const reorder = useCallback(() => setVisit((count) => count + 1), []);
-  useFocusEffect(reorder);
+  const [visit, reorder] = useVisit();
   const rows = useNearestSpots(spots, useMyPosition(), text, visit);
 
   return (
@@ -78,7 +76,7 @@ function SpotBrowser({ spots, query }: { spots: Spot[]; query: Loadable<unknown>
   );
 }
 
-export function SpotListScreen(): ReactNode {
+export const SpotListScreen = memo(function SpotListScreen(): ReactNode {
   const query = useSpots();
   const spots = query.data?.items ?? [];
   return (
@@ -100,6 +98,6 @@ export function SpotListScreen(): ReactNode {
       )}
     </TabScreen>
   );
-}
+});
 
 const styles = StyleSheet.create({ controls: { marginBottom: CARD_GAP } });

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from "react";
 
 import { findVehicle, findVehicles } from "../../lib/fleet/find-vehicle";
 import { useLiveFleet, useLiveVehicles } from "../../lib/fleet/use-live-fleet";
-import { useKeptOrder } from "../../lib/spots/use-kept-order";
+import { useKeptOrder } from "../../lib/lists/use-kept-order";
 import { useReleaseAll } from "../../lib/spots/use-reservations";
 import { BlankSlate } from "../ui/blank-slate";
 import { Card, Section } from "../ui/card";
@@ -53,7 +53,12 @@ function ReleaseAll({ spot }: { spot: SpotDetail }): ReactNode {
 
 export function SpotReservations({ spot }: { spot: SpotDetail }): ReactNode {
   const fleet = useLiveFleet();
-  const rows = useKeptOrder(spot.reservations, spot.id);
+  // A new hold orders them afresh, or it would go below those that have ended.
+  const newestAt = spot.reservations
+    .map(({ createdAt }) => createdAt)
+    .sort()
+    .at(-1);
+  const rows = useKeptOrder(spot.reservations, newestAt ?? "");
   return (
     <Section title="Reservations">
       <ReleaseAll spot={spot} />

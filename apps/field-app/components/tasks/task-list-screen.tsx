@@ -1,5 +1,5 @@
 import { isOverdue } from "@kerbhound/domain/task-rules";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { memo, useDeferredValue, useState, type ReactNode } from "react";
 
 import { useOffline } from "../../lib/backend/connection-store";
 import { useTicking } from "../../lib/backend/server-clock";
@@ -27,7 +27,7 @@ function useWorkload(): string {
   );
 }
 
-export function TaskListScreen(): ReactNode {
+export const TaskListScreen = memo(function TaskListScreen(): ReactNode {
   const query = useHeldTasksQuery();
   const [typed, setTyped] = useState("");
   const text = useDeferredValue(typed.trim());
@@ -63,4 +63,4 @@ export function TaskListScreen(): ReactNode {
       )}
     </TabScreen>
   );
-}
+});

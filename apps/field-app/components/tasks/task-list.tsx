@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { useOffline } from "../../lib/backend/connection-store";
 import type { PagedRead } from "../../lib/backend/use-read";
+import { useReach } from "../../lib/lists/use-reach";
 import type { ShownTask } from "../../lib/tasks/shown-task";
 import { NO_CHIPS, useTaskList } from "../../lib/tasks/use-task-list";
 import { HiddenHits } from "../filters/hidden-hits";
@@ -37,9 +38,6 @@ function ListEnd({
   return <Button label="Show older" onPress={() => void older.fetchNextPage()} />;
 }
 
-/** The list lays out every row that it is given, so it is given more only as the user scrolls. */
-const ROWS_AT_A_TIME = 100;
-
 interface Props {
   held: readonly Task[];
   query: Loadable<unknown>;
@@ -56,9 +54,9 @@ export const TaskList = memo(function TaskList({ held, query, text }: Props): Re
   const list = useRef<FlashListRef<ShownTask>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [chips, text]);
 
-  const [reach, setReach] = useState(ROWS_AT_A_TIME);
+  const { reached, reachFurther } = useReach(rows, JSON.stringify([chips, text]));
   function showMore(): void {
-    if (reach < rows.length) setReach(reach + ROWS_AT_A_TIME);
+    if (reachFurther) reachFurther();
     else if (older.hasNextPage) void older.fetchNextPage({ cancelRefetch: false });
   }
 
@@ -69,7 +67,7 @@ export const TaskList = memo(function TaskList({ held, query, text }: Props): Re
       </Toolbar>
       <LongList
         ref={list}
-        data={rows.slice(0, reach)}
+        data={reached}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TaskCard task={item} />}
         onEndReached={showMore}

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useIsFocused } from "expo-router";
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useInView } from "../../lib/navigation/in-view";
 import { GUTTER, READABLE } from "../../lib/theme/metrics";
 
 // Left on, the list would follow its first row to wherever a new order puts it.
@@ -13,7 +13,7 @@ export function LongList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
   // A hidden list can measure nothing. It is then always at its end, and would ask for more for ever.
-  const onEndReached = useIsFocused() ? props.onEndReached : null;
+  const onEndReached = useInView() ? props.onEndReached : null;
   return (
     <View style={styles.frame}>
       <FlashList

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import {
   Keyboard,
@@ -9,6 +8,7 @@ import {
 } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 
+import { useInView } from "../../lib/navigation/in-view";
 import { RADIUS } from "../../lib/theme/metrics";
 import { DoubleTapShield } from "./double-tap-shield";
 
@@ -27,7 +27,7 @@ export function Overlay({ onClose, maxWidth, margin = 0, style, children }: Prop
   // On iOS Paper makes the panel of two nested views, and a `maxWidth` would reach only the inner.
   const width = Math.min(maxWidth, useWindowDimensions().width - 2 * margin);
   useEffect(() => Keyboard.dismiss(), []);
-  if (!useIsFocused()) return null;
+  if (!useInView()) return null;
   return (
     <Portal>
       <Modal

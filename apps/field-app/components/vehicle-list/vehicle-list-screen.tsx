@@ -1,6 +1,6 @@
 import type { LiveFleet } from "@kerbhound/domain/live-fleet";
 import { router } from "expo-router";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { memo, useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useFilters, useFilterStore } from "../../lib/filters/filter-store";
@@ -78,7 +78,7 @@ function VehicleList({ fleet, query }: { fleet: LiveFleet; query: Loadable<unkno
   );
 }
 
-export function VehicleListScreen(): ReactNode {
+export const VehicleListScreen = memo(function VehicleListScreen(): ReactNode {
   const query = useFleetQuery();
   if (query.data) return <VehicleList fleet={query.data} query={query} />;
   return (
@@ -88,6 +88,6 @@ export function VehicleListScreen(): ReactNode {
       </ScrollBody>
     </TabScreen>
   );
-}
+});
 
 const styles = StyleSheet.create({ notices: { gap: 8, paddingTop: 4, paddingBottom: 10 } });

@@ -1,13 +1,14 @@
 import type { LiveFleet, LiveVehicle } from "@kerbhound/domain/live-fleet";
 import type { VehicleSort } from "@kerbhound/domain/vehicle-order";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useFocusEffect } from "expo-router";
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { useFilterStore } from "../../lib/filters/filter-store";
 import { useSteadyOrder } from "../../lib/filters/use-steady-order";
 import { findVehicle } from "../../lib/fleet/find-vehicle";
+import { useReach } from "../../lib/lists/use-reach";
+import { useVisit } from "../../lib/lists/use-visit";
 import { useMyPosition } from "../../lib/location/my-position";
 import { SelectAllButton } from "../selection/select-all-button";
 import { SelectableRow } from "../selection/selectable-row";
@@ -17,9 +18,6 @@ import { Column, Row } from "../ui/layout";
 import { LongList } from "../ui/long-list";
 import { Toolbar } from "../ui/screen";
 import { SortButton } from "./sort-button";
-
-/** The list lays out every row that it is given, so it is given more only as the user scrolls. */
-const ROWS_AT_A_TIME = 200;
 
 interface Props {
   fleet: LiveFleet;
@@ -44,19 +42,15 @@ export function VehicleRows({ fleet, matches, question, ranked, header, empty }:
         : { by: "battery", descending: false };
   const asked = [question, sort.by, sort.descending].join();
 
-  const [refreshes, setRefreshes] = useState(0);
-  const refresh = useCallback(() => setRefreshes((count) => count + 1), []);
-  useFocusEffect(refresh);
+  const [visit, refresh] = useVisit();
   const { rows, changedCount } = useSteadyOrder(
     matches,
     ranked ? null : sort,
-    [asked, refreshes].join(),
+    [asked, visit].join(),
   );
 
-  const [reach, setReach] = useState({ asked, rows: ROWS_AT_A_TIME });
-  const data = rows
-    .slice(0, reach.asked === asked ? reach.rows : ROWS_AT_A_TIME)
-    .map((row) => findVehicle(fleet, row.id) ?? row);
+  const { reached, reachFurther } = useReach(rows, asked);
+  const data = reached.map((row) => findVehicle(fleet, row.id) ?? row);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
 
   const renderItem = useCallback(
@@ -87,9 +81,7 @@ export function VehicleRows({ fleet, matches, question, ranked, header, empty }:
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         onEndReachedThreshold={3}
-        onEndReached={() =>
-          data.length < rows.length && setReach({ asked, rows: data.length + ROWS_AT_A_TIME })
-        }
+        onEndReached={reachFurther}
         refreshing={false}
         onRefresh={refresh}
       />

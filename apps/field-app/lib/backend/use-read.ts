@@ -7,8 +7,8 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
+import { useInView } from "../navigation/in-view";
 import type { SavedCopy } from "../storage/use-saved-copy";
 import { useBackend, type Call } from "./backend";
 
@@ -31,7 +31,7 @@ export function useRead<Reply>(
   return useQuery({
     queryKey: call.params ? [...pathKey(call.path), call.params] : pathKey(call.path),
     queryFn: () => backend(call),
-    subscribed: useIsFocused(),
+    subscribed: useInView(),
     ...options,
   });
 }
@@ -61,7 +61,7 @@ export function usePagedRead<Page extends Paged<unknown>>(
     },
     initialPageParam: null as string | null,
     getNextPageParam: (page: Page) => page.next,
-    subscribed: useIsFocused(),
+    subscribed: useInView(),
     ...options,
   });
 }

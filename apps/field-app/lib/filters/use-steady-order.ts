@@ -11,7 +11,8 @@ interface SteadyOrder {
 
 /**
  * Orders the matches afresh only when `occasion` changes, and never for a poll, so that no row
- * moves under a finger. With no sort they keep the order that they came in.
+ * moves under a finger. With no sort they keep the order that they came in. It stands in for
+ * `useKeptOrder`, which would sort and index a whole fleet at every poll.
  */
 export function useSteadyOrder(
   matches: readonly LiveVehicle[],

@@ -8,10 +8,10 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import { useBackend } from "../backend/backend";
 import { setServerTime } from "../backend/server-clock";
+import { useInView } from "../navigation/in-view";
 import { findVehicle, findVehicles } from "./find-vehicle";
 
 export const LIVE_FLEET_KEY = ["live-fleet"];
@@ -37,7 +37,7 @@ export function useFleetQuery<Selected = LiveFleet>(
     structuralSharing: false,
     retry: false,
     enabled: false,
-    subscribed: useIsFocused(),
+    subscribed: useInView(),
     ...options,
   });
 }

@@ -1,6 +1,6 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
+import { useInView } from "../navigation/in-view";
 import { useForeground } from "../navigation/use-foreground";
 import { isPastMark, useSeenMark, type SeenMark } from "./use-seen-mark";
 
@@ -10,7 +10,7 @@ import { isPastMark, useSeenMark, type SeenMark } from "./use-seen-mark";
  */
 export function useFeedVisit(newestAt: string | undefined): SeenMark {
   const [mark, moveMark] = useSeenMark();
-  const focused = useIsFocused();
+  const focused = useInView();
   const inView = useForeground() && focused;
   const [markOnArrival, setMarkOnArrival] = useState(mark);
   if (markOnArrival !== mark && (!focused || markOnArrival === undefined)) setMarkOnArrival(mark);

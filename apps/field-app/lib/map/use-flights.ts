@@ -1,7 +1,7 @@
 import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
-import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, type RefObject } from "react";
 
+import { useInView } from "../navigation/in-view";
 import type { MapSurfaceHandle } from "../services/map-surface";
 import { areaAround, cameraFraming, screenToWorld, type Cover, type Size } from "./camera";
 import { FOCUSED_PIN_SIZE } from "./clusters";
@@ -17,7 +17,7 @@ export function useFlights(
   cover: Cover,
   focused: LiveVehicle | undefined,
 ): void {
-  const inView = useIsFocused();
+  const inView = useInView();
   const flight = useMapStore((state) => (inView ? state.flight : null));
   useEffect(() => {
     if (!flight) return;

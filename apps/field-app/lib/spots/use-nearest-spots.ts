@@ -1,7 +1,7 @@
 import { metresBetween, type Position } from "@kerbhound/domain/geo";
 import type { Spot } from "@kerbhound/domain/spot";
 
-import { useKeptOrder } from "./use-kept-order";
+import { useKeptOrder } from "../lists/use-kept-order";
 
 /** So few fit on a screen or two, and need no search box. */
 export const FEW_SPOTS = 8;
@@ -28,10 +28,11 @@ export function useNearestSpots(
   /** A change orders them afresh, which the user's own steps do not. */
   visit: number = 0,
 ): Spot[] {
-  const ordered = useKeptOrder(spots, `${visit} ${from !== null}`, () => {
-    const sorted = from ? nearestFirst(spots, from) : spots;
-    return [...sorted.filter(({ active }) => active), ...sorted.filter(({ active }) => !active)];
-  });
+  const sorted = from ? nearestFirst(spots, from) : spots;
+  const ordered = useKeptOrder(
+    [...sorted.filter(({ active }) => active), ...sorted.filter(({ active }) => !active)],
+    `${visit} ${from !== null}`,
+  );
   const words = plainLetters(text).match(/\S+/g);
   if (!words) return ordered;
   return ordered.filter(({ name }) => words.every((word) => plainLetters(name).includes(word)));

@@ -14,13 +14,13 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import { useBackend } from "../backend/backend";
 import { isRefusal } from "../backend/call-failure";
 import { pathKey, pathTo, useRead } from "../backend/use-read";
 import { useWrite, type Write } from "../backend/use-write";
 import { POLL_MS } from "../fleet/use-fleet-polling";
+import { useInView } from "../navigation/in-view";
 import { useSavedCopy } from "../storage/use-saved-copy";
 
 const SPOTS_KEY = pathKey("/spots");
@@ -42,7 +42,7 @@ export function useSpots({ enabled = true }: { enabled?: boolean } = {}): UseQue
     enabled,
     staleTime: POLL_MS,
     refetchInterval: LIST_POLL_MS,
-    subscribed: useIsFocused(),
+    subscribed: useInView(),
   });
 }
 

@@ -13,10 +13,10 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { useMemo } from "react";
 
 import { useBackend } from "../backend/backend";
+import { useInView } from "../navigation/in-view";
 import { useSavedCopy, type SavedCopy } from "../storage/use-saved-copy";
 import { withQueue, type ShownTask } from "./shown-task";
 import { useQueueState } from "./use-task-queue";
@@ -45,7 +45,7 @@ export function useHeldTasksQuery(
     structuralSharing: false,
     enabled: false,
     retry: false,
-    subscribed: useIsFocused(),
+    subscribed: useInView(),
     ...options,
   });
 }

@@ -4,12 +4,13 @@ import { latestTasks } from "@kerbhound/domain/task-feed";
 import { matchesTask, type TaskFilters } from "@kerbhound/domain/task-filters";
 import { ACTIVE_STATUSES, isActive } from "@kerbhound/domain/task-rules";
 import { readTaskSearch } from "@kerbhound/domain/task-search";
-import { useIsFocused } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
 
 import { usePagedRead, type PagedRead } from "../backend/use-read";
 import { findVehicle } from "../fleet/find-vehicle";
 import { useLiveFleet } from "../fleet/use-live-fleet";
+import { useKeptOrder } from "../lists/use-kept-order";
+import { useVisit } from "../lists/use-visit";
 import { useMyPosition, usePositionStore } from "../location/my-position";
 import { useMe } from "../session/use-me";
 import { placeOfTask, type ShownTask } from "./shown-task";
@@ -55,16 +56,6 @@ function useOlderTasks(chips: TaskChips, text: string): PagedRead<Paged<Task>> {
     { path: "/tasks", params, reply: taskPageSchema },
     { enabled: !!params.status },
   );
-}
-
-/** Until `occasion` changes, a listed task keeps its row whatever becomes of it, and new ones go last. */
-function useSteadyRows(all: ShownTask[], matches: ShownTask[], occasion: string): ShownTask[] {
-  const [listed, setListed] = useState({ occasion, ids: new Set<string>() });
-  const kept = listed.occasion === occasion ? listed.ids : [];
-  const ids = new Set([...kept, ...matches.map(({ id }) => id)]);
-  if (listed.occasion !== occasion || ids.size > listed.ids.size) setListed({ occasion, ids });
-  const byId = new Map(all.map((task) => [task.id, task]));
-  return [...ids].flatMap((id) => byId.get(id) ?? []);
 }
 
 function countMisplaced(rows: Task[], places: ReadonlyMap<Task, number>): number {
@@ -114,9 +105,8 @@ export function useTaskList(held: readonly Task[], chips: TaskChips, text: strin
   const places = new Map(matches.map((task, place) => [task, place]));
 
   const myId = useMe().operator.id;
-  const [refreshes, setRefreshes] = useState(0);
-  const occasion = JSON.stringify([chips, text, useIsFocused(), refreshes, !myPosition]);
-  const rows = useSteadyRows(all, matches, occasion);
+  const [visit, refresh] = useVisit();
+  const rows = useKeptOrder(matches, JSON.stringify([chips, text, visit, !myPosition]), all);
   return {
     rows,
     hiddenCount:
@@ -130,6 +120,6 @@ export function useTaskList(held: readonly Task[], chips: TaskChips, text: strin
       rows.filter(({ completedBy }) => completedBy !== myId),
       places,
     ),
-    refresh: () => setRefreshes(refreshes + 1),
+    refresh,
   };
 }
