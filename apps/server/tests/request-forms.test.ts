@@ -97,3 +97,16 @@ test("a photo may come as a data URL", async () => {
   const { photoUrl } = await addTask(fleet, { status: "done", photo });
   expect((await fleet.operator.get(photoUrl)).status).toBe(200);
 });
+
+test.each([
+  ["/vehicles/42", "id"],
+  ["/insights?kind=gossip", "kind"],
+  ["/insights/count?createdAfter=today", "createdAfter"],
+  ["/bulk-jobs?mine=perhaps", "mine"],
+  ["/bulk-jobs?after=2", "after"],
+  ["/tasks?near=home", "near"],
+])("%s is refused with the name of its parameter", async (path, field) => {
+  const { status, body } = await (await createStockedFleet(server, 1)).supervisor.get(path);
+  expect([status, body.error.details[0].field]).toEqual([400, field]);
+  expect(body.error.message).toMatch(new RegExp(`^${field}: `));
+});
