@@ -8,11 +8,16 @@ export function hasStoredToken(): boolean {
   return TOKEN_KEY in localStorage;
 }
 
-export const browserTokenStore: TokenStore = {
-  read: async () => localStorage.getItem(TOKEN_KEY),
-  write: async (token) => localStorage.setItem(TOKEN_KEY, token),
-  clear: async () => localStorage.removeItem(TOKEN_KEY),
-};
+function tokenSlot(key: string): TokenStore {
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (token) => localStorage.setItem(key, token),
+    clear: async () => localStorage.removeItem(key),
+  };
+}
+
+export const tokenStore = tokenSlot(TOKEN_KEY);
+export const endedTokenStore = tokenSlot("kerbhound.ended-token");
 
 export const indexedStorage: KeyValueStore = {
   read: async (key) => (await get<string>(key, table)) ?? null,

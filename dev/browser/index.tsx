@@ -11,7 +11,7 @@ import axios from "axios";
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
 
-import { browserTokenStore, indexedStorage } from "./browser-stores";
+import { endedTokenStore, indexedStorage, tokenStore } from "./browser-stores";
 import { devChoice } from "./dev-choice";
 import { devLocation } from "./dev-location";
 import { Desk, isDesk } from "./frame/desk";
@@ -28,7 +28,8 @@ const push = new LocalPushChannel({ storage: indexedStorage, refused: pushChoice
 
 const services: Services = {
   http: axios.create({ baseURL: SERVER_URL }),
-  tokenStore: browserTokenStore,
+  tokenStore,
+  endedTokenStore,
   storage: indexedStorage,
   photos: expoPhotoPicker,
   location: devLocation(devChoice("location")),

@@ -92,3 +92,22 @@ test("after signing out, a shared phone shows the next fleet nothing of the last
   await tab(page, "Vehicles").tap();
   await expect(shown(page, "V-0042")).toBeHidden();
 });
+
+test("a sign-out with no network reaches the server after a restart", async ({
+  page,
+  fleet,
+  signIn,
+}) => {
+  await signIn(fleet.operator, "/settings");
+  await button(page, "Sign out").tap();
+  await page.route(/\/api\//, (route) => route.abort());
+  await Promise.all([page.waitForRequest(/sign-out/), button(question(page), "Sign out").tap()]);
+  await page.goto("/favicon.svg");
+  expect((await fleet.operator.get("/me")).status).toBe(200);
+
+  await page.unrouteAll();
+  await page.goto("/");
+  await expect(heading(page, "Sign in to Kerbhound")).toBeVisible();
+  await expect.poll(async () => (await fleet.operator.get("/me")).status).toBe(401);
+  await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
+});

@@ -43,6 +43,8 @@ export interface CodeScannerProps {
 export interface Services {
   http: AxiosInstance;
   tokenStore: TokenStore;
+  /** Holds the token of a sign-out until the server has heard of it. */
+  endedTokenStore: TokenStore;
   storage: KeyValueStore;
   photos: PhotoPicker;
   location: LocationSource;

@@ -12,6 +12,7 @@ import { preferencesSchema, usePreferencesStore } from "../settings/preferences-
 import { cacheKey, remember } from "../storage/saved-json";
 import { loadFonts } from "../theme/fonts";
 import { restoreSession } from "./restore-session";
+import { resumeSignOut } from "./sign-out";
 
 /** True once the fonts and all that the phone remembers have loaded. */
 export function useLaunch(): boolean {
@@ -22,6 +23,7 @@ export function useLaunch(): boolean {
     void Promise.allSettled([
       loadFonts(),
       restoreSession(services),
+      resumeSignOut(services),
       remember(storage, "preferences", usePreferencesStore, preferencesSchema),
       remember(storage, "clock", useClockStore, z.object({ offsetMs: z.number() })),
       remember(storage, cacheKey("filters"), useFilterStore, savedFiltersSchema),
