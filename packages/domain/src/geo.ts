@@ -19,10 +19,16 @@ export const longitudeSchema = z.number(LONGITUDE_RULE).min(-180).max(180);
 export const NEAR_ME_M = 2000;
 export const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS = Math.PI / 180;
+/** Of latitude. A degree of longitude is shorter, by `narrowingAt`. */
+export const METRES_A_DEGREE = EARTH_RADIUS_M * RADIANS;
 const MERCATOR_LATITUDE_LIMIT = 85.051129;
 
 export function isPlaced<Thing extends MaybePlaced>(thing: Thing): thing is Thing & Position {
   return thing.lat !== null && thing.lng !== null;
+}
+
+export function narrowingAt(lat: number): number {
+  return Math.cos(lat * RADIANS);
 }
 
 /** Haversine distance. */

@@ -1,7 +1,8 @@
 import {
-  EARTH_RADIUS_M,
   latToWorldY,
   lngToWorldX,
+  METRES_A_DEGREE,
+  narrowingAt,
   worldToPosition,
   type Position,
 } from "@kerbhound/domain/geo";
@@ -86,7 +87,7 @@ export function areaAround(points: readonly Point[]): Area {
 
 export function areaOfCircle(centre: Position, radiusM: number): Area {
   const { x, y } = toWorld(centre);
-  const radius = radiusM / (2 * Math.PI * EARTH_RADIUS_M * Math.cos((centre.lat * Math.PI) / 180));
+  const radius = radiusM / (360 * METRES_A_DEGREE * narrowingAt(centre.lat));
   return { left: x - radius, top: y - radius, right: x + radius, bottom: y + radius };
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { EARTH_RADIUS_M } from "@kerbhound/domain/geo";
+import { METRES_A_DEGREE } from "@kerbhound/domain/geo";
 import { spotDetailSchema } from "@kerbhound/domain/spot";
 import { expect } from "vitest";
 
@@ -10,7 +10,7 @@ export const SPOT = { name: "Grand & State", ...LOOP, radiusM: 30, capacity: 3 }
 
 /** So many metres north of where the spots and the vehicles are. */
 export function north(metres: number) {
-  return { ...LOOP, lat: LOOP.lat + (metres / EARTH_RADIUS_M) * (180 / Math.PI) };
+  return { ...LOOP, lat: LOOP.lat + metres / METRES_A_DEGREE };
 }
 
 /** An error's status, code and message on one line. */

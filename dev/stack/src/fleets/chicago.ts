@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, type Position } from "@kerbhound/domain/geo";
+import { METRES_A_DEGREE, narrowingAt, type Position } from "@kerbhound/domain/geo";
 
 export const CHICAGO_TIMEZONE = "America/Chicago";
 
@@ -6,14 +6,13 @@ export const CHICAGO_TIMEZONE = "America/Chicago";
 export const DEV_LOCATION: Position = { lat: 41.8924, lng: -87.63408 };
 
 // Across one city the earth is flat enough.
-export const METRES_PER_LAT = (EARTH_RADIUS_M * Math.PI) / 180;
-export const METRES_PER_LNG = METRES_PER_LAT * Math.cos((DEV_LOCATION.lat * Math.PI) / 180);
+export const METRES_A_DEGREE_EAST = METRES_A_DEGREE * narrowingAt(DEV_LOCATION.lat);
 
 /** A place in Chicago, so many metres from another, to the six decimals that a GPS unit gives. */
 export function shifted(from: Position, eastM: number, northM: number): Position {
   return {
-    lat: Math.round((from.lat + northM / METRES_PER_LAT) * 1e6) / 1e6,
-    lng: Math.round((from.lng + eastM / METRES_PER_LNG) * 1e6) / 1e6,
+    lat: Math.round((from.lat + northM / METRES_A_DEGREE) * 1e6) / 1e6,
+    lng: Math.round((from.lng + eastM / METRES_A_DEGREE_EAST) * 1e6) / 1e6,
   };
 }
 

@@ -1,9 +1,14 @@
-import { metresBetween, worldToPosition, type Position } from "@kerbhound/domain/geo";
+import {
+  METRES_A_DEGREE,
+  metresBetween,
+  worldToPosition,
+  type Position,
+} from "@kerbhound/domain/geo";
 import { VectorTile } from "@mapbox/vector-tile";
 import Pbf from "pbf";
 
 import { readChicagoTiles } from "./chicago-tiles.ts";
-import { METRES_PER_LAT, METRES_PER_LNG, shifted, type District } from "./chicago.ts";
+import { METRES_A_DEGREE_EAST, shifted, type District } from "./chicago.ts";
 import type { SeededRandom } from "./random.ts";
 
 const RIDEABLE = new Set(["street", "street_limited", "tertiary", "secondary", "primary"]);
@@ -16,8 +21,8 @@ const TOUCHING = [-ROW - 1, -ROW, -ROW + 1, -1, 1, ROW - 1, ROW, ROW + 1];
 const MOST_ROUTE_STEPS = 500;
 
 function cellOf({ lat, lng }: Position): number {
-  const row = Math.floor((lat * METRES_PER_LAT) / CELL_M);
-  return row * ROW + Math.floor((lng * METRES_PER_LNG) / CELL_M);
+  const row = Math.floor((lat * METRES_A_DEGREE) / CELL_M);
+  return row * ROW + Math.floor((lng * METRES_A_DEGREE_EAST) / CELL_M);
 }
 
 function* streetLines(): Generator<Position[]> {

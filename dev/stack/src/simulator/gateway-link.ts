@@ -6,6 +6,7 @@ import type {
   TripNotice,
 } from "@kerbhound/domain/gateway";
 import { MAX_BATCH_ITEMS, type BatchReceipt } from "@kerbhound/domain/gateway-batch";
+import type { RiderEvent } from "@kerbhound/domain/rider-event";
 import type { Vehicle } from "@kerbhound/domain/vehicle";
 
 import type { ServerCaller } from "../services/server-caller.ts";
@@ -17,14 +18,7 @@ type Sent<Item> = {
 export type SentReport = Sent<DeviceReport>;
 export type SentTrip = Sent<TripNotice>;
 
-export interface SentRiderEvent {
-  id: string;
-  at: string;
-  kind: "search" | "unlock_failed" | "damage_report" | "parking_report";
-  deviceId?: string;
-  lat?: number;
-  lng?: number;
-}
+export type SentRiderEvent = Sent<RiderEvent>;
 
 interface Batches {
   vehicles: Registration;

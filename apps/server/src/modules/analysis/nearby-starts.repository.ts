@@ -1,8 +1,8 @@
+import { METRES_A_DEGREE } from "@kerbhound/domain/geo";
 import { Injectable } from "@nestjs/common";
 
 import { Postgres } from "../../common/database/postgres.ts";
 import type { StartsProbe } from "./analysis.types.ts";
-import { METRES_A_DEGREE } from "./point-grid.ts";
 
 const PROBES_A_QUERY = 1000;
 

@@ -1,7 +1,4 @@
-import { EARTH_RADIUS_M, metresBetween, type Position } from "@kerbhound/domain/geo";
-
-const RADIANS = Math.PI / 180;
-export const METRES_A_DEGREE = EARTH_RADIUS_M * RADIANS;
+import { METRES_A_DEGREE, metresBetween, narrowingAt, type Position } from "@kerbhound/domain/geo";
 
 /** Finds the points within a fixed reach of a place by looking in nine squares, not at them all. */
 export class PointGrid<Point extends Position> {
@@ -42,7 +39,7 @@ export class PointGrid<Point extends Position> {
   private keyOf({ lat, lng }: Position, north: number, east: number): number {
     const row = Math.floor(lat / this.rowDegrees) + north;
     // Squares are as wide as the reach even at the far edge of the next row toward the pole.
-    const narrowing = Math.cos(Math.min(90, (Math.abs(row) + 2) * this.rowDegrees) * RADIANS);
+    const narrowing = narrowingAt(Math.min(90, (Math.abs(row) + 2) * this.rowDegrees));
     const column = Math.floor((lng * narrowing) / this.rowDegrees) + east;
     // A small integer is the quickest key. Squares that share one are too far apart to matter.
     return ((row & 0x7fff) << 15) | (column & 0x7fff);
