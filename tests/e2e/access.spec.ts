@@ -1,11 +1,10 @@
 import { accessFaults, expectAccessible } from "./support/access-check.ts";
 import { provoke } from "./support/findings.ts";
 import { expect, near, test } from "./support/fixtures.ts";
-import { button, dialog, heading, radio, tab, toggle } from "./support/screen.ts";
+import { SMALLEST_PHONE } from "./support/photograph.ts";
+import { button, checkbox, dialog, radio, tab, toggle } from "./support/screen.ts";
 
-// The smallest phone and the longest names, unless a size such as 820x1180 is asked for.
-const [width, height] = (process.env.SCREEN_SIZE ?? "360x740").split("x").map(Number);
-test.use({ viewport: { width, height } });
+test.use({ viewport: SMALLEST_PHONE });
 test.slow();
 
 const LONG_CODE = "LAKESHORE-CARGO-TRIKE-000042";
@@ -15,6 +14,7 @@ const FIFTY_TAGS = Array.from({ length: 50 }, (_, at) => `neighbourhood festival
 async function tour(page, steps) {
   for (const [name, ...controls] of steps) {
     for (const control of controls) await control.first().tap();
+    await expect(page.getByRole("progressbar")).toHaveCount(0);
     await expectAccessible(page, name);
   }
 }
@@ -57,7 +57,8 @@ test("the core job's screens are accessible", async ({ page, fleet, signIn }) =>
     ["battery-filter", press("Clear"), press("Battery")],
     ["tag-filter", press("Clear"), press("Tag")],
     ["list", press("Clear"), tab(page, "Vehicles"), press("Select all 4")],
-    ["scan", press("Scan a QR code")],
+    ["sort", press(/^Sort/)],
+    ["scan", press("Cancel"), press("Scan a QR code")],
     ["review", press("Back"), press(/^4 selected/)],
     ["bulk-hardware", press("Actions for 4"), radio(page, "Reboot IoT")],
     ["danger", press("Reboot 4 vehicles")],
@@ -65,8 +66,24 @@ test("the core job's screens are accessible", async ({ page, fleet, signIn }) =>
     ["progress", tab(page, "Mode"), radio(page, "Storage"), press("Set 4 to storage")],
     ["vehicle", press(/^LAKESHORE/)],
     ["vehicle-mode", press("Mode")],
+    ["vehicle-tags", press("Cancel"), press("Tags")],
+    ["close-trip", press("Cancel"), press("Back"), press(/^V-0002/), press("Close trip")],
     ["history", press("Cancel"), press("Back"), press("Done"), press("Job history")],
     ["settings", press("Back"), press("Settings")],
+    ["sign-out", press("Sign out")],
+  ]);
+});
+
+test("a full selection is accessible", async ({ page, fleet, signIn }) => {
+  await fleet.addVehicles(240);
+  await signIn(fleet.supervisor);
+  await page.getByRole("searchbox").fill("V-0");
+  const press = (name) => button(page, name);
+  await tour(page, [
+    ["search", checkbox(page, "V-0001")],
+    ["too-many", press("Select all")],
+    ["200-selected", press("Select nearest 199")],
+    ["200-bulk", press("Actions"), radio(page, "Unlock")],
   ]);
 });
 
@@ -76,12 +93,11 @@ test("tasks, spots and insights are accessible", async ({ page, fleet, signIn, s
   await fleet.supervisor.post("/spots", { name, ...near(0, 60), radiusM: 30, capacity: 100 });
   await provoke(stack, fleet, "low_battery_cluster");
   await signIn(fleet.supervisor, "/tasks");
-  await expect(heading(page, "No tasks yet")).toBeVisible();
   const press = (label) => button(page, label);
   await tour(page, [
-    ["no-tasks"],
     ["insights", tab(page, /^Insights/)],
-    ["insight-on-map", press("Show on map")],
+    ["dismiss-insight", press("Dismiss insight")],
+    ["insight-on-map", press("Keep it"), press("Show on map")],
     [
       "choose-spot",
       press("Select all 3"),
@@ -94,12 +110,17 @@ test("tasks, spots and insights are accessible", async ({ page, fleet, signIn, s
     ["due-day", radio(page, /^Maximiliane/), press("No due time")],
     ["due-time", tab(page, "Time")],
     ["tasks", press("Set due time"), press("Create task"), tab(page, /^Tasks/)],
-    ["task", press(/^Start/), press(/In progress/)],
-    ["complete-task", press(/^Complete/)],
+    ["task-filter", press("Assignee")],
+    ["task", press("Show tasks"), press(/^Start/), press(/In progress/)],
+    ["cancel-task", press("Cancel task")],
+    ["complete-task", press("Keep it"), press(/^Complete/)],
     ["spots", press("Back"), press("Back"), tab(page, "Spots")],
-    ["spot", press(/^North/), press("Release V-0001"), press("Release anyway")],
-    ["pick-vehicles", press("Reserve vehicles")],
+    ["release-flat", press(/^North/), press("Release V-0001")],
+    ["spot", press("Release anyway")],
+    ["cancel-hold", press(/^Cancel the reservation/)],
+    ["pick-vehicles", press("Keep it"), press("Reserve vehicles")],
     ["spot-editor", button(dialog(page), "Cancel"), press("Edit")],
-    ["spots-map", press("Back"), press("Back"), tab(page, "On a map")],
+    ["discard", toggle(page, /^Active/), press("Back")],
+    ["spots-map", press("Discard"), press("Back"), tab(page, "On a map")],
   ]);
 });

@@ -205,7 +205,9 @@ test("a tick stays with its vehicle through 640 rows and a new order", async ({
     return request.postDataJSON().vehicleIds.sort();
   }
   expect(await sentIds("one")).toEqual([vehicles[2].id]);
-  await button(page, "Select nearest 200").tap();
+  await button(page, "Select nearest 200").dblclick();
+  await expect(button(page, "Selection is full")).toBeDisabled();
+  await expect(question(page)).toBeHidden();
   expect(await sentIds("many")).toEqual(
     vehicles
       .slice(0, 200)

@@ -165,6 +165,9 @@ test("a supervisor creates the first spot and edits it, and an operator can do n
   secondDevice,
 }) => {
   const operator = await secondDevice(fleet.operator, "/spots/new");
+  await expect(heading(operator, "For supervisors only")).toBeVisible();
+  await button(operator, "Go back").tap();
+  await tab(operator, "Spots").tap();
   await expect(heading(operator, "No spots yet")).toBeVisible();
   await expect(button(operator, "New spot")).toBeHidden();
 

@@ -176,3 +176,20 @@ test("a completion that the phone cannot store says so, and stays in its form", 
   await expect(page.getByRole("alert")).toContainText("This phone could not save it");
   await expect(page.getByRole("textbox", { name: "Notes" })).toHaveValue("In the van");
 });
+
+test("notes outlast an app that is ended while a photo is being picked", async ({
+  fleet,
+  signIn,
+  context,
+}) => {
+  const task = await taskFor(fleet, {}, IN_PROGRESS);
+  const page = await signIn(fleet.operator, `/tasks/${task.id}/complete`);
+  const notes = page.getByRole("textbox", { name: "Notes" });
+  await notes.fill("Stem is cracked");
+  await Promise.all([page.waitForEvent("filechooser"), button(page, "Choose photo").click()]);
+  await expect
+    .poll(async () => JSON.stringify(await context.storageState({ indexedDB: true })))
+    .toContain("Stem is cracked");
+  await page.reload();
+  await expect(notes).toHaveValue("Stem is cracked");
+});

@@ -2,9 +2,11 @@ import type { BrowserContext, Page } from "@playwright/test";
 
 const NOT_OURS = [
   // Chromium, for a refusal or a lost connection, which tests bring about.
-  "Failed to load resource: ",
+  /^Failed to load resource: /,
+  // The browser map's library, for a tile that it asks for while offline.
+  /^TypeError: Failed to fetch.*ZxySource/s,
   // react-native-web, when Paper asks for an animation that only a phone has.
-  "Animated: `useNativeDriver` is not supported",
+  /^Animated: `useNativeDriver` is not supported/,
 ];
 
 /** Notes whatever no test may cause. A request to anywhere but the front door is never sent. */
@@ -19,7 +21,7 @@ async function watchForFaults(context: BrowserContext, origin: string, faults: s
   await context.routeWebSocket(/./, (socket) => faults.push(`WebSocket to ${socket.url()}`));
   context.on("weberror", (event) => faults.push(`Page error: ${event.error().stack}`));
   context.on("console", (message) => {
-    const ours = !NOT_OURS.some((start) => message.text().startsWith(start));
+    const ours = !NOT_OURS.some((pattern) => pattern.test(message.text()));
     if (["error", "warning"].includes(message.type()) && ours) {
       faults.push(`Console ${message.type()}: ${message.text()}`);
     }

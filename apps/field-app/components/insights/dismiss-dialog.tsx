@@ -4,8 +4,7 @@ import type { ReactNode } from "react";
 import { inUnits } from "../../lib/format/quantities";
 import { useDismissInsight } from "../../lib/insights/use-insights";
 import { useUnits } from "../../lib/settings/preferences-store";
-import { FailureNotice } from "../ui/notice";
-import { QuestionDialog } from "../ui/question-dialog";
+import { WriteDialog } from "../ui/write-dialog";
 
 interface Props {
   insight: Insight;
@@ -17,18 +16,16 @@ export function DismissDialog({ insight, onDismissed, onCancel }: Props): ReactN
   const dismiss = useDismissInsight(onDismissed);
   const title = inUnits(insight.title, useUnits());
   return (
-    <QuestionDialog
+    <WriteDialog
+      write={dismiss}
       title="Dismiss this insight?"
       message={`“${title}” leaves everyone's feed. It comes back after 24 hours if it is still true.`}
       confirm={{
         label: "Dismiss for 24 hours",
-        busy: dismiss.isPending,
         onPress: () => dismiss.mutate(insight),
       }}
       cancelLabel="Keep it"
       onCancel={onCancel}
-    >
-      <FailureNotice error={dismiss.error} />
-    </QuestionDialog>
+    />
   );
 }

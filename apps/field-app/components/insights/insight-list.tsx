@@ -51,7 +51,7 @@ export function InsightList({ feed: { insights, query }, seenMark, empty }: Prop
         onRefresh={() => void query.refetch()}
         ListHeaderComponent={
           <View style={styles.header}>
-            {rows ? rows.length === 0 && empty : <NotLoaded query={query} />}
+            {rows ? rows.length === 0 && empty : <NotLoaded query={query} shape="cards" />}
           </View>
         }
       />

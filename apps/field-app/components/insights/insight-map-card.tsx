@@ -21,18 +21,17 @@ import { GapSpot } from "./gap-spot";
 import { InsightByline } from "./insight-byline";
 
 const LOADING: SpotlightCaption = { title: "Insight", note: "" };
-const OFFLINE = { ...LOADING, note: "It will load by itself when you are back online." };
+
 const UNKNOWN = {
   title: "No such insight",
   note: "The link may be wrong, or meant for another fleet.",
 };
 
 function AwaitedInsight({ query }: { query: Loadable<Insight> }): ReactNode {
-  const offline = useOffline();
-  const caption = isRefusal(query.error) ? UNKNOWN : offline ? OFFLINE : LOADING;
+  const caption = isRefusal(query.error) ? UNKNOWN : LOADING;
   return (
     <SpotlightCard caption={caption} vehicles={[]}>
-      {caption === LOADING && <NotLoaded query={query} rows={2} />}
+      {caption === LOADING && <NotLoaded query={query} shape="part" />}
     </SpotlightCard>
   );
 }

@@ -65,7 +65,11 @@ export function JobHistoryScreen(): ReactNode {
         ListHeaderComponent={
           <Column gap={10} style={styles.header}>
             <Segments options={SCOPES} value={scope} onChange={setScope} />
-            {jobs ? <RefreshFailure query={history} /> : <NotLoaded query={history} />}
+            {jobs ? (
+              <RefreshFailure query={history} />
+            ) : (
+              <NotLoaded key={scope} query={history} shape="rows" />
+            )}
             {jobs?.length === 0 && (
               <BlankSlate
                 icon="flash-outline"

@@ -27,6 +27,7 @@ import { Row } from "../ui/layout";
 import { Loaded } from "../ui/loaded";
 import { FailureNotice, Notice } from "../ui/notice";
 import { DetailScreen, ScrollBody } from "../ui/screen";
+import { AfterFleet } from "../vehicles/after-fleet";
 import { JobResults } from "./job-results";
 import { JobTally } from "./job-tally";
 import { SendButton } from "./send-button";
@@ -140,12 +141,14 @@ export function JobProgressScreen(): ReactNode {
     >
       <ScrollBody>
         <FailureNotice error={retry.error} onRetry={sendRetry} />
-        <Loaded query={query}>
+        <Loaded query={query} shape="rows">
           {(loaded) => (
             <>
               <JobTally job={loaded} />
               <JobFollowUps job={loaded} />
-              <JobResults job={loaded} />
+              <AfterFleet>
+                <JobResults job={loaded} />
+              </AfterFleet>
             </>
           )}
         </Loaded>

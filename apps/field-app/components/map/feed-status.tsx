@@ -28,7 +28,7 @@ export function FeedStatus({
     <Row gap={6} style={joinStyles(useStyles(), "status", { stale })}>
       <Dot tone={stale ? "warning" : "success"} />
       <Text kind={stale ? "labelStrong" : "label"} ink={stale ? "warning" : "secondary"}>
-        {dotted(stale ? staleness : "Live", count)}
+        {dotted(stale ? (staleness ?? "Not live") : "Live", count)}
       </Text>
     </Row>
   );

@@ -8,10 +8,21 @@ import { useInsightInAddress } from "../../lib/insights/use-insight-in-address";
 import { useMapStore } from "../../lib/map/map-store";
 import { InsightMapCard } from "../insights/insight-map-card";
 import { BlankSlate } from "../ui/blank-slate";
+import { NotLoaded, type Loadable } from "../ui/loaded";
+import { Text } from "../ui/text";
 import { NoVehicles } from "../vehicles/no-vehicles";
 import { FloatingCard } from "./floating-card";
 import { PeekCard } from "./peek-card";
 import { SpotlightCard } from "./spotlight-card";
+
+export function AwaitedFleetCard({ query }: { query: Loadable<unknown> }): ReactNode {
+  return (
+    <FloatingCard name="Why the map is empty">
+      <Text kind="cardTitle">Waiting for the fleet</Text>
+      <NotLoaded query={query} shape="part" />
+    </FloatingCard>
+  );
+}
 
 interface Props {
   fleet: LiveFleet;

@@ -14,12 +14,11 @@ import { showReceipt } from "../../lib/receipts/receipt-store";
 import { select } from "../../lib/selection/selection-store";
 import { themedStyles } from "../../lib/theme/themed-styles";
 import { SelectionBar } from "../selection/selection-bar";
-import { NotLoaded } from "../ui/loaded";
 import { FleetMap } from "./fleet-map";
 import { HeaderFade } from "./header-fade";
 import { LassoCard } from "./lasso-card";
 import { LassoLayer } from "./lasso-layer";
-import { MapCard } from "./map-card";
+import { AwaitedFleetCard, MapCard } from "./map-card";
 import { MapHeader } from "./map-header";
 import { MapTools } from "./map-tools";
 import { PileSheet } from "./pile-sheet";
@@ -99,7 +98,7 @@ export const MapScreen = memo(function MapScreen(): ReactNode {
           onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
         >
           <View style={[styles.clear, styles.cards]}>
-            {!fleet && <NotLoaded query={query} rows={2} />}
+            {!fleet && <AwaitedFleetCard query={query} />}
             {view && lassoOn ? (
               <LassoCard
                 inView={matches.filter((vehicle) => isInArea(vehicle, view.area))}

@@ -9,6 +9,7 @@ import { Button } from "../ui/button";
 import { GrowingRows } from "../ui/growing-rows";
 import { Notice } from "../ui/notice";
 import { Sheet } from "../ui/sheet";
+import { AfterFleet } from "../vehicles/after-fleet";
 import { ActionsButton } from "./actions-button";
 import { SelectableRow } from "./selectable-row";
 import type { LiveVehicle } from "@kerbhound/domain/live-fleet";
@@ -23,9 +24,7 @@ export function ReviewSheet({ onClose }: { onClose: () => void }): ReactNode {
   const ids = useSelectedIds();
   // An unticked row stays, so that the rest do not slide under the finger and a slip can be undone.
   const [listedIds] = useState(ids);
-  if (!fleet) return null;
-
-  const isShown = searchHitTest(fleet, filters);
+  const isShown = fleet ? searchHitTest(fleet, filters) : () => true;
   const hidden = findVehicles(fleet, ids).filter((vehicle) => !isShown(vehicle));
   return (
     <Sheet
@@ -49,16 +48,18 @@ export function ReviewSheet({ onClose }: { onClose: () => void }): ReactNode {
         </>
       }
     >
-      <GrowingRows items={findVehicles(fleet, listedIds)}>
-        {(vehicle) => (
-          <SelectableRow
-            key={vehicle.id}
-            vehicle={vehicle}
-            note={isShown(vehicle) ? undefined : "Hidden by filters"}
-            onPress={toggleOne}
-          />
-        )}
-      </GrowingRows>
+      <AfterFleet>
+        <GrowingRows items={findVehicles(fleet, listedIds)}>
+          {(vehicle) => (
+            <SelectableRow
+              key={vehicle.id}
+              vehicle={vehicle}
+              note={isShown(vehicle) ? undefined : "Hidden by filters"}
+              onPress={toggleOne}
+            />
+          )}
+        </GrowingRows>
+      </AfterFleet>
     </Sheet>
   );
 }

@@ -19,6 +19,7 @@ export function SelectAllButton({
     vehicles.every(({ id }) => ids.has(id)),
   );
   const anySelected = useStoreInView(useSelectionStore, ({ ids }) => ids.size > 0);
+  const full = useStoreInView(useSelectionStore, ({ ids }) => ids.size === MAX_JOB_VEHICLES);
   const [first, second] = vehicles;
   if (!first) return null;
 
@@ -35,7 +36,8 @@ export function SelectAllButton({
   const label = second ? `Select all ${formatCount(vehicles.length)}` : `Select ${first.code}`;
   return (
     <Button
-      label={allSelected ? "Select none" : label}
+      label={allSelected ? "Select none" : full ? "Selection is full" : label}
+      disabled={full && !allSelected}
       {...button}
       onPress={() => toggleSelected(vehicles)}
     />

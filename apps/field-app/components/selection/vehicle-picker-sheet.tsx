@@ -16,8 +16,9 @@ import { MissingCodes } from "../search/missing-codes";
 import { VehicleSearchBox } from "../search/vehicle-search-box";
 import { Button } from "../ui/button";
 import { GrowingRows } from "../ui/growing-rows";
-import { Notice } from "../ui/notice";
 import { Sheet } from "../ui/sheet";
+import { AfterFleet } from "../vehicles/after-fleet";
+import { noSuchCode, NoVehiclesYet } from "../vehicles/no-vehicles";
 import { VehicleRow } from "../vehicles/vehicle-row";
 
 interface Props {
@@ -89,12 +90,7 @@ export function VehiclePickerSheet({ ids, onChange, near, noteOf, ...sheet }: Pr
         />
       )}
       {rows.length === 0 ? (
-        <Notice
-          tone="neutral"
-          message={
-            result ? "No vehicle has this code or device id." : "This fleet has no vehicles yet."
-          }
-        />
+        <AfterFleet>{result ? noSuchCode : <NoVehiclesYet />}</AfterFleet>
       ) : (
         <GrowingRows items={rows} first={20}>
           {(vehicle) => {

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { cityOfZone } from "../../lib/format/times";
 import { useMe } from "../../lib/session/use-me";
 import { usePreferencesStore, useUnits } from "../../lib/settings/preferences-store";
 import { NotificationSettings } from "../insights/notification-settings";
@@ -44,7 +45,7 @@ export function SettingsScreen(): ReactNode {
             <FactRow
               icon="business-outline"
               label={fleet.name}
-              note={`Times are shown for ${fleet.timezone.split("/").at(-1)?.replaceAll("_", " ")}`}
+              note={`Times are shown for ${cityOfZone(fleet.timezone)}`}
             />
             <FactRow
               icon="battery-dead-outline"

@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { goToMap } from "../../lib/navigation/go-back";
+import { goBack, goToMap } from "../../lib/navigation/go-back";
 import { BlankSlate } from "../ui/blank-slate";
 import { Column } from "../ui/layout";
 import { DetailScreen } from "../ui/screen";
@@ -16,6 +16,20 @@ export function UnknownLinkScreen(): ReactNode {
         title="Nothing at this link"
         message="It may be mistyped, or made for a newer Kerbhound."
         action={{ label: "Open the map", kind: "primary", icon: "map-outline", onPress: goToMap }}
+      />
+    </DetailScreen>
+  );
+}
+
+/** For a link to an editor that an operator has opened. `work` is what the editor does. */
+export function SupervisorsOnlyScreen({ title, work }: { title: string; work: string }): ReactNode {
+  return (
+    <DetailScreen title={title}>
+      <BlankSlate
+        icon="lock-closed-outline"
+        title="For supervisors only"
+        message={`Ask a supervisor to ${work}.`}
+        action={{ label: "Go back", kind: "primary", onPress: goBack }}
       />
     </DetailScreen>
   );

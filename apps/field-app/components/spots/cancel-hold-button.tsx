@@ -5,30 +5,26 @@ import { useState, type ReactNode } from "react";
 import { useOffline } from "../../lib/backend/connection-store";
 import { useMe } from "../../lib/session/use-me";
 import { useCancelHold } from "../../lib/spots/use-reservations";
-import { FailureNotice } from "../ui/notice";
-import { QuestionDialog } from "../ui/question-dialog";
 import { SquareButton } from "../ui/square-button";
+import { WriteDialog } from "../ui/write-dialog";
 
 function CancelDialog({ hold, onClose }: { hold: Reservation; onClose: () => void }): ReactNode {
   const cancelling = useCancelHold(hold);
   const holder = hold.operatorId === useMe().operator.id ? "you" : hold.operatorName;
   const cancel = (): void => cancelling.mutate(undefined, { onSuccess: onClose });
   return (
-    <QuestionDialog
+    <WriteDialog
+      write={cancelling}
       title="Cancel this reservation?"
       message={`${hold.vehicleCode} will lose the slot that ${holder} reserved for it.`}
       confirm={{
         label: "Cancel reservation",
         kind: "danger",
-        disabled: useOffline(),
-        busy: cancelling.isPending,
         onPress: cancel,
       }}
       cancelLabel="Keep it"
       onCancel={onClose}
-    >
-      <FailureNotice error={cancelling.error} onRetry={cancel} />
-    </QuestionDialog>
+    />
   );
 }
 

@@ -49,7 +49,7 @@ export function ChooseSpotSheet(props: Props): ReactNode {
       }
       {...useReserveControls({ ...props, spot: chosen, choosing: "spot" })}
     >
-      <Loaded query={query}>
+      <Loaded query={query} shape="part">
         {() =>
           rows.length === 0 ? (
             <NoSpots searched={spots.length > 0} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { useOffline } from "../../lib/backend/connection-store";
 import { useIsSupervisor } from "../../lib/session/use-me";
 import { openSpotEditor } from "../../lib/spots/open-spot";
 import { BlankSlate } from "../ui/blank-slate";
@@ -8,6 +9,7 @@ const WHAT_A_SPOT_IS = "A spot is a place where the crew puts vehicles back on t
 
 export function NoSpots({ searched }: { searched: boolean }): ReactNode {
   const supervisor = useIsSupervisor();
+  const offline = useOffline();
   if (searched) {
     return (
       <BlankSlate
@@ -25,7 +27,8 @@ export function NoSpots({ searched }: { searched: boolean }): ReactNode {
       action={{
         label: "Create a spot",
         kind: "primary",
-        icon: "add",
+        icon: "add-outline",
+        disabled: offline,
         onPress: () => openSpotEditor(),
       }}
     />

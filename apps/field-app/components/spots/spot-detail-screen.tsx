@@ -89,7 +89,7 @@ export function SpotDetailScreen(): ReactNode {
             <FillCard spot={spot} title={describeRoom(spot)} />
           </>
         )}
-        <Loaded query={query}>
+        <Loaded query={query} shape={spot ? "part" : "detail"}>
           {(detail) => (
             <>
               <SpotReservations spot={detail} />

@@ -4,16 +4,12 @@ import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { changedFields } from "../../lib/backend/changed-fields";
 import { useOffline } from "../../lib/backend/connection-store";
 import { dotted } from "../../lib/format/quantities";
 import { goBack } from "../../lib/navigation/go-back";
 import { showReceipt } from "../../lib/receipts/receipt-store";
-import {
-  changedFields,
-  spotFormSchema,
-  typedRadiusSchema,
-  type SpotForm,
-} from "../../lib/spots/spot-form";
+import { spotFormSchema, typedRadiusSchema, type SpotForm } from "../../lib/spots/spot-form";
 import { useSaveSpot, useSpots } from "../../lib/spots/use-spots";
 import { Button } from "../ui/button";
 import { RowCard } from "../ui/card";

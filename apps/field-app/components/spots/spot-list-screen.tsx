@@ -3,6 +3,7 @@ import { freeSlots } from "@kerbhound/domain/spot-rules";
 import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { useOffline } from "../../lib/backend/connection-store";
 import { countOf, dotted } from "../../lib/format/quantities";
 import { useVisit } from "../../lib/lists/use-visit";
 import { useMyPosition } from "../../lib/location/my-position";
@@ -79,13 +80,19 @@ function SpotBrowser({ spots, query }: { spots: Spot[]; query: Loadable<unknown>
 export const SpotListScreen = memo(function SpotListScreen(): ReactNode {
   const query = useSpots();
   const spots = query.data?.items ?? [];
+  const offline = useOffline();
   return (
     <TabScreen
       title="Spots"
       subtitle={spots.length > 0 ? summarise(spots) : undefined}
       actions={
         useIsSupervisor() && (
-          <SquareButton name="New spot" icon="add" onPress={() => openSpotEditor()} />
+          <SquareButton
+            name="New spot"
+            icon="add-outline"
+            disabled={offline}
+            onPress={() => openSpotEditor()}
+          />
         )
       }
     >
@@ -93,7 +100,9 @@ export const SpotListScreen = memo(function SpotListScreen(): ReactNode {
         <SpotBrowser spots={spots} query={query} />
       ) : (
         <ScrollBody>
-          <Loaded query={query}>{() => <NoSpots searched={false} />}</Loaded>
+          <Loaded query={query} shape="cards">
+            {() => <NoSpots searched={false} />}
+          </Loaded>
         </ScrollBody>
       )}
     </TabScreen>

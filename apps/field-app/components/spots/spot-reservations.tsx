@@ -11,6 +11,7 @@ import { BlankSlate } from "../ui/blank-slate";
 import { Card, Section } from "../ui/card";
 import { GrowingRows } from "../ui/growing-rows";
 import { FailureNotice } from "../ui/notice";
+import { AfterFleet } from "../vehicles/after-fleet";
 import { VehicleRow } from "../vehicles/vehicle-row";
 import { ReleaseButton } from "./release-button";
 import { ReservationRow } from "./reservation-row";
@@ -89,12 +90,14 @@ export function SpotReservations({ spot }: { spot: SpotDetail }): ReactNode {
 
 export function PresentVehicles({ ids }: { ids: string[] }): ReactNode {
   const vehicles = useLiveVehicles(ids);
-  if (vehicles.length === 0) return null;
+  if (ids.length === 0) return null;
   return (
     <Section title="Present">
-      <GrowingRows items={vehicles} first={10}>
-        {(vehicle) => <VehicleRow key={vehicle.id} vehicle={vehicle} />}
-      </GrowingRows>
+      <AfterFleet>
+        <GrowingRows items={vehicles} first={10}>
+          {(vehicle) => <VehicleRow key={vehicle.id} vehicle={vehicle} />}
+        </GrowingRows>
+      </AfterFleet>
     </Section>
   );
 }

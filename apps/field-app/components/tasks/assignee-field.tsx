@@ -69,7 +69,7 @@ export function AssigneeField({ control, task }: Props): ReactNode {
           onClose={close}
           footer={<Button label="Cancel" large grow onPress={close} />}
         >
-          <Loaded query={colleagues}>
+          <Loaded query={colleagues} shape="part">
             {({ items }) => (
               <RowCard>
                 {option(null, UNASSIGNED, FIRST_COME)}

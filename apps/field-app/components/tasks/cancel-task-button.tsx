@@ -5,8 +5,7 @@ import { useOffline } from "../../lib/backend/connection-store";
 import { pathTo } from "../../lib/backend/use-read";
 import { useTaskWrite } from "../../lib/tasks/use-task";
 import { Button } from "../ui/button";
-import { FailureNotice } from "../ui/notice";
-import { QuestionDialog } from "../ui/question-dialog";
+import { WriteDialog } from "../ui/write-dialog";
 
 export function CancelTaskButton({ task }: { task: Task }): ReactNode {
   const [asking, setAsking] = useState(false);
@@ -22,20 +21,18 @@ export function CancelTaskButton({ task }: { task: Task }): ReactNode {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <QuestionDialog
+        <WriteDialog
+          write={cancelling}
           title="Cancel this task?"
           message={`${task.title} is closed for everyone, and cannot be opened again.`}
           confirm={{
             label: "Cancel task",
             kind: "danger",
-            busy: cancelling.isPending,
             onPress: cancelling.mutate,
           }}
           cancelLabel="Keep it"
           onCancel={() => setAsking(false)}
-        >
-          <FailureNotice error={cancelling.error} />
-        </QuestionDialog>
+        />
       )}
     </>
   );

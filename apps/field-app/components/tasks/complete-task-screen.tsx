@@ -13,7 +13,11 @@ import { useServices } from "../../lib/services/services";
 import { useMe } from "../../lib/session/use-me";
 import { goToTasks } from "../../lib/tasks/open-task";
 import { photoUri, TASK_TYPE_LOOKS } from "../../lib/tasks/task-labels";
-import { useKeptCompletion } from "../../lib/tasks/use-task";
+import {
+  forgetInterrupted,
+  pickKeepingNotes,
+  useUnfinishedCompletion,
+} from "../../lib/tasks/unfinished-completion";
 import { useQueueWork } from "../../lib/tasks/use-task-queue";
 import { Button } from "../ui/button";
 import { RowCard } from "../ui/card";
@@ -21,10 +25,11 @@ import { FactRow } from "../ui/fact-row";
 import { Column, Row } from "../ui/layout";
 import { LeaveGuard } from "../ui/leave-guard";
 import { FailureNotice, Notice } from "../ui/notice";
+import { PendingScreen } from "../ui/pending-screen";
 import { DetailScreen, ScrollBody } from "../ui/screen";
 import { Labelled, TextField } from "../ui/text-field";
 import { Tile, TileGrid } from "../ui/tile";
-import { LinkedTask, PendingScreen } from "./linked-task";
+import { LinkedTask } from "./linked-task";
 import { TaskPhoto } from "./task-photo";
 
 const TITLE = "Complete task";
@@ -40,9 +45,10 @@ function CompletionForm({ task, kept }: { task: Task; kept: TaskCompletion }): R
   });
   const notes = useController({ control, name: "notes" });
   const photo = useController({ control, name: "photo" }).field;
-  const { photos } = useServices();
+  const services = useServices();
   const picking = useMutation({
-    mutationFn: (source: PhotoSource) => photos.pick(source),
+    mutationFn: (source: PhotoSource) =>
+      pickKeepingNotes(services, source, { taskId: task.id, notes: notes.field.value ?? "" }),
     onSuccess: (picked) => picked && photo.onChange(picked),
     gcTime: 0,
   });
@@ -61,8 +67,10 @@ function CompletionForm({ task, kept }: { task: Task; kept: TaskCompletion }): R
     queuing.mutate({ move: "complete", task: { ...task, vehicleIds }, ...values }),
   );
   useEffect(() => {
-    if (queued) goToTasks();
-  }, [queued]);
+    if (!queued) return;
+    forgetInterrupted(services);
+    goToTasks();
+  }, [queued, services]);
 
   return (
     <DetailScreen
@@ -135,13 +143,16 @@ function CompletionForm({ task, kept }: { task: Task; kept: TaskCompletion }): R
   );
 }
 
-/** After a refusal the form starts with the notes and photo that were kept. */
 function Completion({ task }: { task: Task }): ReactNode {
-  const kept = useKeptCompletion(task.id);
-  if (!kept.data) return <PendingScreen title={TITLE} query={kept} />;
+  const kept = useUnfinishedCompletion(task.id);
+  if (!kept.data) return <PendingScreen title={TITLE} shape="form" query={kept} />;
   return <CompletionForm task={task} kept={kept.data} />;
 }
 
 export function CompleteTaskScreen(): ReactNode {
-  return <LinkedTask title={TITLE}>{(task) => <Completion task={task} />}</LinkedTask>;
+  return (
+    <LinkedTask title={TITLE} shape="form">
+      {(task) => <Completion task={task} />}
+    </LinkedTask>
+  );
 }

@@ -2,7 +2,7 @@ import { TZDate } from "@date-fns/tz";
 import { useState, type ReactNode } from "react";
 
 import { serverNow } from "../../lib/backend/server-clock";
-import { formatMoment } from "../../lib/format/times";
+import { cityOfZone, formatMoment } from "../../lib/format/times";
 import { useMe } from "../../lib/session/use-me";
 import { atTime } from "../../lib/tasks/due-times";
 import { Button } from "../ui/button";
@@ -27,11 +27,11 @@ export function DueSheet({ fromMs, onPick, onClose }: Props): ReactNode {
   const [today] = useState(() => new TZDate(serverNow(), timezone));
   const [moment, setMoment] = useState(() => new TZDate(fromMs, timezone));
   const [part, setPart] = useState<"date" | "time">("date");
-  const city = timezone.replace(/.*\//, "").replaceAll("_", " ");
+
   return (
     <Sheet
       title="Due time"
-      subtitle={`${formatMoment(moment.getTime(), today.getTime(), timezone)}, ${city} time`}
+      subtitle={`${formatMoment(moment.getTime(), today.getTime(), timezone)}, ${cityOfZone(timezone)} time`}
       pinned={<Segments options={PARTS} value={part} onChange={setPart} />}
       onClose={onClose}
       footer={

@@ -5,7 +5,7 @@ import { useLiveVehicles } from "../../lib/fleet/use-live-fleet";
 import { firstFew } from "../../lib/format/quantities";
 import { refusedEntries } from "../../lib/tasks/shown-task";
 import { photoUri } from "../../lib/tasks/task-labels";
-import { useKeptCompletion } from "../../lib/tasks/use-task";
+import { useRefusedCompletion } from "../../lib/tasks/unfinished-completion";
 import { useDiscard, useQueueState } from "../../lib/tasks/use-task-queue";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
@@ -15,7 +15,7 @@ import { Text } from "../ui/text";
 import { TaskPhoto } from "./task-photo";
 
 function KeptPhoto({ taskId }: { taskId: string }): ReactNode {
-  const photo = useKeptCompletion(taskId).data?.photo;
+  const photo = useRefusedCompletion(taskId).data?.photo;
   return !!photo && <TaskPhoto uri={photoUri(photo)} />;
 }
 

@@ -20,9 +20,9 @@ import { Row } from "../ui/layout";
 import { RefreshFailure, type Loadable } from "../ui/loaded";
 import { Notice } from "../ui/notice";
 import { DetailScreen, ScrollBody } from "../ui/screen";
-import { Skeleton } from "../ui/skeleton";
 import { SquareButton } from "../ui/square-button";
 import { Text } from "../ui/text";
+import { AfterFleet } from "../vehicles/after-fleet";
 import { RingButton } from "../vehicles/ring-button";
 import { VehicleRow } from "../vehicles/vehicle-row";
 import { CancelTaskButton } from "./cancel-task-button";
@@ -119,9 +119,7 @@ function TaskDetail({ task, query }: { task: ShownTask; query: Loadable<unknown>
           )}
         </NotesCard>
         <Section title={countOf(task.vehicleIds.length, "vehicle")}>
-          {vehicles.length === 0 ? (
-            <Skeleton rows={1} />
-          ) : (
+          <AfterFleet>
             <GrowingRows items={vehicles} first={8}>
               {(vehicle) => (
                 <VehicleRow key={vehicle.id} vehicle={vehicle}>
@@ -129,7 +127,7 @@ function TaskDetail({ task, query }: { task: ShownTask; query: Loadable<unknown>
                 </VehicleRow>
               )}
             </GrowingRows>
-          )}
+          </AfterFleet>
         </Section>
         <TaskFacts task={task} />
         {may("cancel") && <CancelTaskButton task={task} />}
@@ -140,7 +138,7 @@ function TaskDetail({ task, query }: { task: ShownTask; query: Loadable<unknown>
 
 export function TaskDetailScreen(): ReactNode {
   return (
-    <LinkedTask title="Task">
+    <LinkedTask title="Task" shape="detail">
       {(task, query) => <TaskDetail task={task} query={query} />}
     </LinkedTask>
   );

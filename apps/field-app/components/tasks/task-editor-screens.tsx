@@ -1,29 +1,20 @@
-import { taskFieldsSchema, type Task, type TaskFields } from "@kerbhound/domain/task";
+import type { Task, TaskFields } from "@kerbhound/domain/task";
 import { whyNotMove } from "@kerbhound/domain/task-rules";
 import { useState, type ReactNode } from "react";
 
 import { isRefusal } from "../../lib/backend/call-failure";
+import { changedFields } from "../../lib/backend/changed-fields";
 import { pathTo } from "../../lib/backend/use-read";
 import { goBack } from "../../lib/navigation/go-back";
 import { clearSelection } from "../../lib/selection/selection-store";
 import { useIsSupervisor, useMe } from "../../lib/session/use-me";
-import { goToTasks, useLinkedDraft } from "../../lib/tasks/open-task";
+import { useLinkedDraft } from "../../lib/tasks/open-task";
 import { useTaskWrite } from "../../lib/tasks/use-task";
-import { BlankSlate } from "../ui/blank-slate";
-import { DetailScreen } from "../ui/screen";
+import { SupervisorsOnlyScreen } from "../shell/lost-screens";
 import { LinkedTask } from "./linked-task";
 import { TaskForm } from "./task-form";
 
-const forSupervisors = (
-  <DetailScreen title="Tasks">
-    <BlankSlate
-      icon="lock-closed-outline"
-      title="For supervisors only"
-      message="Ask a supervisor to create or change a task."
-      action={{ label: "Open Tasks", kind: "primary", onPress: goToTasks }}
-    />
-  </DetailScreen>
-);
+const forSupervisors = <SupervisorsOnlyScreen title="Tasks" work="create or change a task" />;
 
 function leaveSelection(): void {
   clearSelection();
@@ -62,13 +53,6 @@ export function NewTaskScreen(): ReactNode {
   );
 }
 
-function changedFields(before: TaskFields, after: TaskFields): Partial<TaskFields> {
-  const names = taskFieldsSchema.keyof().options;
-  const changed = names.filter((name) => String(before[name]) !== String(after[name]));
-  return Object.fromEntries(changed.map((name) => [name, after[name]]));
-}
-
-/** Sends only what was changed here, so that saving again after a clash keeps the other's change. */
 function EditForm({ task }: { task: Task }): ReactNode {
   const [opened] = useState(task);
   const [version, setVersion] = useState(task.version);
@@ -96,5 +80,9 @@ function EditForm({ task }: { task: Task }): ReactNode {
 
 export function EditTaskScreen(): ReactNode {
   if (!useIsSupervisor()) return forSupervisors;
-  return <LinkedTask title="Edit task">{(task) => <EditForm task={task} />}</LinkedTask>;
+  return (
+    <LinkedTask title="Edit task" shape="form">
+      {(task) => <EditForm task={task} />}
+    </LinkedTask>
+  );
 }

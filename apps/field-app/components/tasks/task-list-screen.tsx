@@ -58,7 +58,7 @@ export const TaskListScreen = memo(function TaskListScreen(): ReactNode {
         </>
       ) : (
         <ScrollBody>
-          <NotLoaded query={query} />
+          <NotLoaded query={query} shape="cards" />
         </ScrollBody>
       )}
     </TabScreen>

@@ -32,7 +32,7 @@ function ListEnd({
 }): ReactNode {
   if (useOffline() && older.isEnabled)
     return <Notice tone="neutral" message="Older finished tasks need a connection." />;
-  if (older.isLoading || older.isFetchingNextPage) return <Skeleton rows={2} />;
+  if (older.isLoading || older.isFetchingNextPage) return <Skeleton shape="part" />;
   if (older.error) return <RefreshFailure query={older} />;
   if (!older.hasNextPage) return children;
   return <Button label="Show older" onPress={() => void older.fetchNextPage()} />;

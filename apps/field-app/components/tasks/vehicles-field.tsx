@@ -12,6 +12,7 @@ import { Button } from "../ui/button";
 import { GrowingRows } from "../ui/growing-rows";
 import { SquareButton } from "../ui/square-button";
 import { Labelled } from "../ui/text-field";
+import { AfterFleet } from "../vehicles/after-fleet";
 import { VehicleRow } from "../vehicles/vehicle-row";
 
 interface Props {
@@ -38,19 +39,21 @@ export function VehiclesField({ control, taskId }: Props): ReactNode {
       label={ids.length > 0 ? countOf(ids.length, "vehicle") : "Vehicles"}
       problem={fieldState.error?.message}
     >
-      {vehicles.length > 0 && (
-        <GrowingRows items={vehicles} first={4}>
-          {(vehicle) => (
-            <VehicleRow key={vehicle.id} vehicle={vehicle} note={otherTaskOf(vehicle)}>
-              <SquareButton
-                name={`Remove ${vehicle.code}`}
-                icon="close-outline"
-                kind="bare"
-                onPress={() => onChange(toggled(ids, vehicle.id))}
-              />
-            </VehicleRow>
-          )}
-        </GrowingRows>
+      {ids.length > 0 && (
+        <AfterFleet>
+          <GrowingRows items={vehicles} first={4}>
+            {(vehicle) => (
+              <VehicleRow key={vehicle.id} vehicle={vehicle} note={otherTaskOf(vehicle)}>
+                <SquareButton
+                  name={`Remove ${vehicle.code}`}
+                  icon="close-outline"
+                  kind="bare"
+                  onPress={() => onChange(toggled(ids, vehicle.id))}
+                />
+              </VehicleRow>
+            )}
+          </GrowingRows>
+        </AfterFleet>
       )}
       <Button label="Pick vehicles" icon="add-outline" onPress={() => setPicking(true)} />
       {picking && (

@@ -28,12 +28,16 @@ export function BlankSlate({
   action,
 }: Props): ReactNode {
   return (
-    <Column gap={6} style={[styles.slate, compact && styles.compact]}>
+    <Column
+      {...(tone === "danger" && { role: "alert" })}
+      gap={6}
+      style={[styles.slate, compact && styles.compact]}
+    >
       {!compact && <Emblem icon={icon} tone={tone} />}
       <Text kind="section" role="heading" aria-level={2} style={styles.centred}>
         {title}
       </Text>
-      <Text ink="secondary" style={[styles.centred, styles.message]}>
+      <Text ink="secondary" style={[styles.centred, styles.message, action && styles.aboveAction]}>
         {message}
       </Text>
       {action && <Button {...action} />}
@@ -45,5 +49,6 @@ const styles = StyleSheet.create({
   slate: { alignItems: "center", paddingHorizontal: 16, paddingVertical: 48 },
   compact: { paddingHorizontal: 0, paddingVertical: 4 },
   centred: { textAlign: "center" },
-  message: { maxWidth: 320, marginBottom: 12 },
+  message: { maxWidth: 320 },
+  aboveAction: { marginBottom: 12 },
 });

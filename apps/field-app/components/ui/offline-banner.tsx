@@ -11,10 +11,7 @@ interface Props {
 }
 
 /** Nothing while online. It is also the stated reason for every control that it disables. */
-export function OfflineBanner({
-  message = "Showing saved data. Actions need a connection.",
-  style,
-}: Props): ReactNode {
+export function OfflineBanner({ message = "Actions need a connection.", style }: Props): ReactNode {
   if (!useOffline()) return null;
   return (
     <View style={style}>

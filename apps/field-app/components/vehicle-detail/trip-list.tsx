@@ -12,8 +12,7 @@ import { useCloseTrip } from "../../lib/vehicles/use-vehicle-detail";
 import { Button } from "../ui/button";
 import { RowCard, Section } from "../ui/card";
 import { FactRow } from "../ui/fact-row";
-import { FailureNotice } from "../ui/notice";
-import { QuestionDialog } from "../ui/question-dialog";
+import { WriteDialog } from "../ui/write-dialog";
 
 function CloseTripButton({ trip }: { trip: Trip }): ReactNode {
   const [asking, setAsking] = useState(false);
@@ -23,19 +22,17 @@ function CloseTripButton({ trip }: { trip: Trip }): ReactNode {
     <>
       <Button label="Close trip" disabled={offline} onPress={() => setAsking(true)} />
       {asking && (
-        <QuestionDialog
+        <WriteDialog
+          write={closing}
           title="Close this trip?"
           message="Only if nobody is riding it. Once the trip is closed, the vehicle can be locked."
           confirm={{
             label: "Close trip",
             kind: "danger",
-            busy: closing.isPending,
             onPress: () => closing.mutate({ tripId: trip.id }),
           }}
           onCancel={() => setAsking(false)}
-        >
-          <FailureNotice error={closing.error} />
-        </QuestionDialog>
+        />
       )}
     </>
   );

@@ -65,7 +65,7 @@ export function VehicleDetailScreen(): ReactNode {
             </CommandTiles>
           </>
         )}
-        <Loaded query={query}>
+        <Loaded query={query} shape={vehicle ? "part" : "detail"}>
           {(loaded) => (
             <>
               <VehicleSpot vehicle={loaded} />

@@ -14,23 +14,14 @@ import { HiddenHits } from "../filters/hidden-hits";
 import { MissingCodes } from "../search/missing-codes";
 import { VehicleSearchBox } from "../search/vehicle-search-box";
 import { SelectionBar } from "../selection/selection-bar";
-import { BlankSlate } from "../ui/blank-slate";
 import { NotLoaded, RefreshFailure, type Loadable } from "../ui/loaded";
 import { ScrollBody, TabScreen, Toolbar } from "../ui/screen";
 import { SquareButton } from "../ui/square-button";
-import { NoVehicles } from "../vehicles/no-vehicles";
+import { noSuchCode, NoVehicles } from "../vehicles/no-vehicles";
 import { VehicleRows } from "./vehicle-rows";
 
 const historyButton = (
   <SquareButton name="Job history" icon="time-outline" onPress={() => router.navigate("/jobs")} />
-);
-
-const noSuchCode = (
-  <BlankSlate
-    icon="search-outline"
-    title="No vehicle has this code"
-    message="Check the sticker, or scan its QR code. A device id works too."
-  />
 );
 
 function VehicleList({ fleet, query }: { fleet: LiveFleet; query: Loadable<unknown> }): ReactNode {
@@ -84,7 +75,7 @@ export const VehicleListScreen = memo(function VehicleListScreen(): ReactNode {
   return (
     <TabScreen title="Vehicles" actions={historyButton}>
       <ScrollBody>
-        <NotLoaded query={query} />
+        <NotLoaded query={query} shape="rows" />
       </ScrollBody>
     </TabScreen>
   );

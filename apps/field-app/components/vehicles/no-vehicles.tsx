@@ -4,6 +4,25 @@ import type { ReactNode } from "react";
 import { clearFilters } from "../../lib/filters/filter-store";
 import { BlankSlate } from "../ui/blank-slate";
 
+export const noSuchCode = (
+  <BlankSlate
+    icon="search-outline"
+    title="No vehicle has this code"
+    message="Check the sticker, or try its device id."
+  />
+);
+
+export function NoVehiclesYet({ compact = false }: { compact?: boolean }): ReactNode {
+  return (
+    <BlankSlate
+      compact={compact}
+      icon="bicycle-outline"
+      title="No vehicles yet"
+      message="They appear here as soon as their hardware is registered with this fleet."
+    />
+  );
+}
+
 /** Why the map or the list is empty. */
 export function NoVehicles({
   fleet,
@@ -13,12 +32,7 @@ export function NoVehicles({
   compact?: boolean;
 }): ReactNode {
   return fleet.vehicles.length === 0 ? (
-    <BlankSlate
-      compact={compact}
-      icon="bicycle-outline"
-      title="No vehicles yet"
-      message="They appear here as soon as their hardware is registered with this fleet."
-    />
+    <NoVehiclesYet compact={compact} />
   ) : (
     <BlankSlate
       compact={compact}

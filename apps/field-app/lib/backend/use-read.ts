@@ -11,6 +11,7 @@ import {
 import { useInView } from "../navigation/in-view";
 import type { SavedCopy } from "../storage/use-saved-copy";
 import { useBackend, type Call } from "./backend";
+import { isRefusal } from "./call-failure";
 
 /** Keys follow paths, so invalidating `pathKey("/tasks")` refreshes every list and detail under it. */
 export function pathKey(path: string): string[] {
@@ -20,6 +21,13 @@ export function pathKey(path: string): string[] {
 /** Builds a path from ids that may come from a link, which must stay one segment each. */
 export function pathTo(...segments: string[]): string {
   return `/${segments.map(encodeURIComponent).join("/")}`;
+}
+
+/** A `refetchInterval` for one record, which stops once the server says that there is none. */
+export function untilRefused(
+  everyMs: number,
+): (query: { state: { error: Error | null } }) => number | false {
+  return ({ state }) => !isRefusal(state.error) && everyMs;
 }
 
 /** A query that rests while its screen is hidden, and refreshes when it shows again. */

@@ -38,3 +38,8 @@ export function formatMoment(atMs: number, nowMs: number, timezone: string): str
     NEARBY_DAYS[days] ?? (Math.abs(days) < 180 ? weekdayAndDate : dateAndYear).format(wallMs);
   return `${day} ${new Date(wallMs).toISOString().slice(11, 16)}`;
 }
+
+/** "America/New_York" is "New York". */
+export function cityOfZone(timezone: string): string {
+  return timezone.replace(/.*\//, "").replaceAll("_", " ");
+}

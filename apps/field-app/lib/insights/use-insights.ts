@@ -9,8 +9,14 @@ import {
 } from "@kerbhound/domain/insight";
 import { useQueryClient, type QueryClient, type UseQueryResult } from "@tanstack/react-query";
 
-import { isRefusal } from "../backend/call-failure";
-import { pathKey, pathTo, usePagedRead, useRead, type PagedRead } from "../backend/use-read";
+import {
+  pathKey,
+  pathTo,
+  untilRefused,
+  usePagedRead,
+  useRead,
+  type PagedRead,
+} from "../backend/use-read";
 import { useWrite, type Write } from "../backend/use-write";
 import { refreshVehicles } from "../fleet/use-live-fleet";
 import { showReceipt } from "../receipts/receipt-store";
@@ -65,7 +71,7 @@ export function useCountRaisedAfter(createdAfter: string | null | undefined): nu
 export function useInsight(id: string): UseQueryResult<Insight> {
   return useRead(
     { path: pathTo("insights", id), reply: insightSchema },
-    { refetchInterval: ({ state }) => !isRefusal(state.error) && REFRESH_MS },
+    { refetchInterval: untilRefused(REFRESH_MS) },
   );
 }
 

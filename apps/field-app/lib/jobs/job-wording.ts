@@ -26,11 +26,16 @@ export function describeJob(job: BulkJob, subject: string): string {
   return (job.undoOf ? "Undo: " : "") + describeWork(job, subject);
 }
 
-/** "Add event · Remove north-side". */
+/** Add “event” · Remove “north-side”. */
 export function describeTagChange(add: readonly string[], remove: readonly string[]): string {
+  const quoted = (tags: readonly string[]): string =>
+    firstFew(
+      tags.map((tag) => `“${tag}”`),
+      4,
+    );
   return dotted(
-    add.length > 0 && `Add ${firstFew(add, 4)}`,
-    remove.length > 0 && `Remove ${firstFew(remove, 4)}`,
+    add.length > 0 && `Add ${quoted(add)}`,
+    remove.length > 0 && `Remove ${quoted(remove)}`,
   );
 }
 

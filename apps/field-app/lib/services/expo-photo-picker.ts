@@ -34,4 +34,9 @@ export const expoPhotoPicker: PhotoPicker = {
       );
     }
   },
+
+  async recover() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && "assets" in result ? toSmallJpeg(result) : null;
+  },
 };

@@ -1,5 +1,5 @@
 import type { Position } from "@kerbhound/domain/geo";
-import { spotFieldsSchema, type SpotEdit, type SpotFields } from "@kerbhound/domain/spot";
+import { spotFieldsSchema, type SpotFields } from "@kerbhound/domain/spot";
 import { z } from "zod";
 
 const { name, lat, lng, radiusM, capacity, active } = spotFieldsSchema.shape;
@@ -45,11 +45,4 @@ export function formOfSpot(spot: SpotFields): SpotForm {
     capacity: String(spot.capacity),
     active: spot.active,
   };
-}
-
-/** Only these are sent, so that a colleague's change to another field is not undone. */
-export function changedFields(before: SpotFields, after: SpotFields): SpotEdit {
-  return Object.fromEntries(
-    Object.entries(after).filter(([field, value]) => value !== before[field as keyof SpotFields]),
-  );
 }

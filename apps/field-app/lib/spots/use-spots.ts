@@ -16,8 +16,7 @@ import {
 } from "@tanstack/react-query";
 
 import { useBackend } from "../backend/backend";
-import { isRefusal } from "../backend/call-failure";
-import { pathKey, pathTo, useRead } from "../backend/use-read";
+import { pathKey, pathTo, untilRefused, useRead } from "../backend/use-read";
 import { useWrite, type Write } from "../backend/use-write";
 import { POLL_MS } from "../fleet/use-fleet-polling";
 import { useInView } from "../navigation/in-view";
@@ -49,7 +48,7 @@ export function useSpots({ enabled = true }: { enabled?: boolean } = {}): UseQue
 export function useSpot(id: string): UseQueryResult<SpotDetail> {
   return useRead(
     { path: pathTo("spots", id), reply: spotDetailSchema },
-    { refetchInterval: ({ state }) => !isRefusal(state.error) && POLL_MS },
+    { refetchInterval: untilRefused(POLL_MS) },
   );
 }
 

@@ -1,8 +1,7 @@
 import { colleagueSchema, type Colleague } from "@kerbhound/domain/operator";
 import { pagedSchema, type Paged } from "@kerbhound/domain/primitives";
-import { taskSchema, type Task, type TaskCompletion } from "@kerbhound/domain/task";
+import { taskSchema, type Task } from "@kerbhound/domain/task";
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
-import { useId } from "react";
 import { z } from "zod";
 
 import { useBackend, type Call } from "../backend/backend";
@@ -10,9 +9,8 @@ import { isRefusal } from "../backend/call-failure";
 import { pathKey, pathTo, useRead } from "../backend/use-read";
 import { useWrite, type Write } from "../backend/use-write";
 import { showReceipt } from "../receipts/receipt-store";
-import { refusedEntries, type ShownTask } from "./shown-task";
+import type { ShownTask } from "./shown-task";
 import { holdTask, refreshTasks, useHeldTasksQuery, useWithQueue } from "./use-held-tasks";
-import { useTaskQueue } from "./use-task-queue";
 
 const colleaguesSchema = pagedSchema(colleagueSchema);
 
@@ -72,21 +70,5 @@ export function useSentPhotoUri(path: string): UseQueryResult<string> {
     queryFn: () =>
       backend({ path, responseType: "blob", reply: z.instanceof(Blob) }).then(toDataUri),
     staleTime: Infinity,
-  });
-}
-
-/** The notes and photo of a task's refused completion, or none if it has no such thing. */
-export function useKeptCompletion(taskId: string): UseQueryResult<TaskCompletion> {
-  const queue = useTaskQueue();
-  return useQuery({
-    // Each caller reads afresh, so that no form starts from what has since been discarded.
-    queryKey: ["kept-completion", taskId, useId()],
-    queryFn: async () => {
-      await queue.load();
-      const entry = refusedEntries(queue.store.getState().entries, taskId).at(-1);
-      const photo = entry?.hasPhoto ? await queue.storage.readPhoto(entry) : null;
-      return { notes: entry?.notes ?? "", photo };
-    },
-    gcTime: 0,
   });
 }

@@ -7,7 +7,7 @@ import {
 import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
 import { isRefusal } from "../backend/call-failure";
-import { pathTo, useRead } from "../backend/use-read";
+import { pathTo, untilRefused, useRead } from "../backend/use-read";
 import { useWrite, type Write } from "../backend/use-write";
 import { POLL_MS } from "../fleet/use-fleet-polling";
 import { refreshVehicles } from "../fleet/use-live-fleet";
@@ -15,7 +15,7 @@ import { refreshVehicles } from "../fleet/use-live-fleet";
 export function useVehicleDetail(id: string): UseQueryResult<VehicleDetail> {
   return useRead(
     { path: pathTo("vehicles", id), reply: vehicleDetailSchema },
-    { refetchInterval: ({ state }) => !isRefusal(state.error) && POLL_MS },
+    { refetchInterval: untilRefused(POLL_MS) },
   );
 }
 
