@@ -56,6 +56,20 @@ test("a lasso takes the pins inside it, and their job reaches the server", async
   await waitFor(async () => expect(await modes()).toEqual(["collect", "collect", "live"]));
 });
 
+test("an app that is ended behind the camera comes back with the notes and the photo", async () => {
+  const open = () => launch(depot.fleet.supervisor.token, `/tasks/${depot.task.id}/complete`);
+  open();
+  await type("Notes (optional)", "Stem is cracked");
+  await press(/Take photo/);
+  await waitFor(() => expect(device.pendingPhoto).not.toBeNull());
+  screen.unmount();
+
+  open();
+  expect(await screen.findByLabelText("Notes (optional)")).toHaveDisplayValue("Stem is cracked");
+  const photo = screen.getByLabelText("Photo of the finished work");
+  expect(photo.props.source.uri).toContain(btoa(device.pendingPhoto.uri));
+});
+
 /** For each route, a link to it and a text that shows once it has loaded. */
 const VISITS = {
   "(tabs)/index": () => ["/", /Low battery 1/],

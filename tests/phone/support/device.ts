@@ -13,6 +13,8 @@ function newDevice() {
     prompts: [],
     /** Null while location is turned off. */
     position: null,
+    /** A photo that the camera took for an app that was gone by then. */
+    pendingPhoto: null,
     colorScheme: "light",
     keychain: new Map(),
     database: new Map(),

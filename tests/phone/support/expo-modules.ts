@@ -22,6 +22,21 @@ export const EXPO_MODULES = {
     requestCameraPermissionsAsync: () => prompt("camera"),
   },
   ExpoCrypto: { randomUUID },
+  ExponentImagePicker: {
+    requestCameraPermissionsAsync: () => prompt("camera"),
+    launchCameraAsync: () =>
+      new Promise(
+        () => (device.pendingPhoto = { uri: "file:///photo.jpg", width: 4000, height: 3000 }),
+      ),
+    getPendingResultAsync: async () => device.pendingPhoto && { assets: [device.pendingPhoto] },
+  },
+  ExpoImageManipulator: {
+    // Its "picture" is the file's address, in base64.
+    manipulate(uri) {
+      const image = { saveAsync: async () => ({ base64: btoa(uri) }), release() {} };
+      return { resize() {}, renderAsync: async () => image, release() {} };
+    },
+  },
   ExpoLinking: { getLinkingURL: () => device.link },
   ExpoLocation: {
     getForegroundPermissionsAsync: () => permission("location"),

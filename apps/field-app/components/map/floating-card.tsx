@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { FLOATING, READABLE } from "../../lib/theme/metrics";
+import { FLOATING, GUTTER, READABLE } from "../../lib/theme/metrics";
 import { Card } from "../ui/card";
 
 export function FloatingCard({ name, children }: { name: string; children: ReactNode }): ReactNode {
@@ -12,4 +12,6 @@ export function FloatingCard({ name, children }: { name: string; children: React
   );
 }
 
-const styles = StyleSheet.create({ card: { ...READABLE, ...FLOATING } });
+const styles = StyleSheet.create({
+  card: { ...READABLE, ...FLOATING, maxWidth: READABLE.maxWidth - 2 * GUTTER },
+});

@@ -80,7 +80,7 @@ export function MapHeader({
           matchCount={filtered.matches.length}
         />
       )}
-      <View style={[styles.inset, styles.below]}>
+      <View style={[styles.inset, styles.below, !(fleet && chipsApply) && styles.belowSearch]}>
         {fleet && text && result ? (
           <SearchResults fleet={fleet} result={result} onChoose={choose} onSelectAll={selectAll} />
         ) : (
@@ -99,4 +99,5 @@ const styles = StyleSheet.create({
   header: { ...READABLE, flexShrink: 1, pointerEvents: "box-none" },
   inset: { paddingHorizontal: GUTTER, pointerEvents: "box-none" },
   below: { flexShrink: 1, gap: 8 },
+  belowSearch: { marginTop: 6 },
 });

@@ -79,5 +79,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   summary: { paddingHorizontal: 8, paddingBottom: 4 },
-  count: { flex: 1, paddingLeft: 6, paddingTop: 14, paddingBottom: 10 },
+  count: { flex: 1, paddingLeft: 6, paddingVertical: 12 },
 }));

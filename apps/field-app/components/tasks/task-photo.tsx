@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Image } from "react-native";
 
 import { useSentPhotoUri } from "../../lib/tasks/use-task";
@@ -6,21 +6,15 @@ import { RADIUS } from "../../lib/theme/metrics";
 import { themedStyles } from "../../lib/theme/themed-styles";
 import { NotLoaded } from "../ui/loaded";
 
-/** A taller picture would fill the screen. */
-const NARROWEST = 3 / 4;
-
+/** In a square, which suits a photo of either way up without measuring it. */
 export function TaskPhoto({ uri }: { uri: string }): ReactNode {
-  const [aspectRatio, setAspectRatio] = useState(4 / 3);
-  useEffect(() => {
-    Image.getSize(uri, (width, height) => setAspectRatio(Math.max(NARROWEST, width / height)));
-  }, [uri]);
   return (
     <Image
       source={{ uri }}
       accessible
       accessibilityLabel="Photo of the finished work"
       resizeMode="contain"
-      style={[useStyles().photo, { aspectRatio }]}
+      style={useStyles().photo}
     />
   );
 }
@@ -31,5 +25,12 @@ export function SentPhoto({ path }: { path: string }): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  photo: { width: "100%", borderRadius: RADIUS.field, backgroundColor: palette.sunken },
+  photo: {
+    width: "100%",
+    maxWidth: 380,
+    aspectRatio: 1,
+    alignSelf: "center",
+    borderRadius: RADIUS.field,
+    backgroundColor: palette.sunken,
+  },
 }));
