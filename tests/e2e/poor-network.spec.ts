@@ -83,6 +83,26 @@ test("polling stops in the background and resumes on return", async ({ page, fle
   await expect(pin(page, vehicle.code)).toHaveText(/41%/);
 });
 
+test("a hidden map is drawn for no poll and no other screen, and is current on return", async ({
+  page,
+  fleet,
+  signIn,
+}) => {
+  const vehicle = await fleet.addVehicle();
+  await signIn(fleet.operator);
+  await expect(pin(page, vehicle.code)).toHaveText(/80%/);
+  await tab(page, "Vehicles").tap();
+  await nextPoll(page);
+  await fleet.report(vehicle, { batteryPct: 41 });
+  await button(page, /41%$/).tap();
+  await expect(shown(page, "4.12.1")).toBeVisible();
+  await button(page, "Back").tap();
+  await expect(page.locator('[aria-label="V-0001, Available, 80%"]')).toBeAttached();
+
+  await tab(page, "Map").tap();
+  await expect(pin(page, vehicle.code)).toHaveText(/41%/);
+});
+
 test("a link that leads nowhere says so, and offers the way back", async ({
   page,
   fleet,

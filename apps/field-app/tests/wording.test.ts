@@ -4,6 +4,7 @@ import { liveFleet, NOW } from "../../../packages/domain/tests/support/live-flee
 import { formatDistance, inUnits } from "../lib/format/quantities";
 import { formatAge, formatMoment } from "../lib/format/times";
 import { forecastJob } from "../lib/jobs/job-forecast";
+import { inNameOrder } from "../lib/lists/in-name-order";
 import { readTagDraft } from "../lib/vehicles/tag-draft";
 
 test.each([
@@ -81,4 +82,12 @@ test("a tag left in the field is sent with the rest", () => {
   expect(readTagDraft({ add: [], remove: [], typed: "x".repeat(33) })).toEqual({
     problem: "A tag has at most 32 characters",
   });
+});
+
+test("names are listed as people count and spell", () => {
+  expect(inNameOrder(["zone 10", "zone 2", "école", "zone 2"])).toEqual([
+    "école",
+    "zone 2",
+    "zone 10",
+  ]);
 });

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 
 import { changeFilters } from "../../lib/filters/filter-store";
 import { countOf } from "../../lib/format/quantities";
+import { inNameOrder } from "../../lib/lists/in-name-order";
 import { TagChoiceRows } from "../tags/tag-choice-rows";
 import { BlankSlate } from "../ui/blank-slate";
 import { SearchBox } from "../ui/search-box";
@@ -15,7 +16,7 @@ const FEW_ENOUGH_TO_SCAN = 8;
 export function TagFilterSheet({ fleet, filters, ...sheet }: FilterSheetProps): ReactNode {
   const [typed, setTyped] = useState("");
   const counts = countValues(fleet, { ...filters, ...NO_TAG_FILTER }, ({ tags }) => tags);
-  const allTags = [...new Set([...counts.keys(), ...filters.tags, ...filters.withoutTags])].sort();
+  const allTags = inNameOrder([...counts.keys(), ...filters.tags, ...filters.withoutTags]);
   const sought = normaliseTag(typed);
   const tags = allTags.filter((tag) => tag.includes(sought));
   return (

@@ -20,7 +20,7 @@ export function LassoCard({
       <Row>
         <Column grow>
           <Text kind="label" ink="secondary">
-            Draw a loop around vehicles, or
+            Draw a loop around the ones you want
           </Text>
         </Column>
         <Button

@@ -7,6 +7,7 @@ import {
   type VehicleFilters,
 } from "@kerbhound/domain/vehicle-filters";
 
+import { inNameOrder } from "../lists/in-name-order";
 import type { Look } from "../theme/look";
 import { MODE_LOOKS, STATE_LOOKS } from "../vehicles/vehicle-labels";
 
@@ -55,8 +56,6 @@ export function facetValues(
   const otherChips = { ...filters, [name]: name === "modes" ? vehicleModeSchema.options : [] };
   const counts = countValues(fleet, otherChips, (vehicle) => [valueOf(vehicle, fleet)]);
   // A chosen value stays listed after its last vehicle has gone, so that it can be turned off.
-  const values = looks
-    ? Object.keys(looks)
-    : [...new Set([...counts.keys(), ...filters[name]])].sort();
+  const values = looks ? Object.keys(looks) : inNameOrder([...counts.keys(), ...filters[name]]);
   return values.map((value) => ({ value, count: counts.get(value) ?? 0 }));
 }
