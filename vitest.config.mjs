@@ -6,6 +6,8 @@ export default defineConfig({
     include: ["{apps,packages,dev}/*/tests/**/*.test.ts"],
     // These tests mostly wait on PostgreSQL and other processes, so two cores can run three.
     maxWorkers: 3,
+    // Loading the server anew for each file would take longer than most files' tests.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

@@ -31,7 +31,7 @@ test("a mailed code signs in, and only the keychain holds the token until sign-o
   await press("Sign out");
   await screen.findByText("Sign in to Kerbhound");
   await waitFor(() => expect([...device.database.keys()].join()).not.toContain("cache/"));
-  expect(device.keychain.size).toBe(0);
+  await waitFor(() => expect(device.keychain.size).toBe(0));
 });
 
 test("a lasso takes the pins inside it, and their job reaches the server", async () => {

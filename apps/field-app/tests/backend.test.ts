@@ -3,7 +3,7 @@ import { FIXED_ME, fixedVehicles } from "@kerbhound/dev-stand-ins/fixed-records"
 import { meSchema } from "@kerbhound/domain/me";
 import { vehicleSchema } from "@kerbhound/domain/vehicle";
 import axios from "axios";
-import { beforeEach, describe, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 
 import { createBackend } from "../lib/backend/backend";
 import { isRefusal } from "../lib/backend/call-failure";
@@ -34,6 +34,8 @@ beforeEach(async () => {
   useConnectionStore.setState(useConnectionStore.getInitialState());
   await beginSession(services, "first", FIXED_ME);
 });
+
+afterEach(() => vi.useRealTimers());
 
 describe("answers", () => {
   test("a 401 clears the token and the cache, and nothing else", async () => {

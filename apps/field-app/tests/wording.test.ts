@@ -4,7 +4,7 @@ import { liveFleet, NOW } from "../../../packages/domain/tests/support/live-flee
 import { formatDistance, inUnits } from "../lib/format/quantities";
 import { formatAge, formatMoment } from "../lib/format/times";
 import { forecastJob } from "../lib/jobs/job-forecast";
-import { inNameOrder } from "../lib/lists/in-name-order";
+import { inNameOrder } from "../lib/lists/names";
 import { readTagDraft } from "../lib/vehicles/tag-draft";
 
 test.each([

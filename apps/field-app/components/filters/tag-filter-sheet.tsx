@@ -4,7 +4,7 @@ import { useState, type ReactNode } from "react";
 
 import { changeFilters } from "../../lib/filters/filter-store";
 import { countOf } from "../../lib/format/quantities";
-import { inNameOrder } from "../../lib/lists/in-name-order";
+import { inNameOrder } from "../../lib/lists/names";
 import { TagChoiceRows } from "../tags/tag-choice-rows";
 import { BlankSlate } from "../ui/blank-slate";
 import { SearchBox } from "../ui/search-box";

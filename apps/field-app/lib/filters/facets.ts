@@ -7,7 +7,7 @@ import {
   type VehicleFilters,
 } from "@kerbhound/domain/vehicle-filters";
 
-import { inNameOrder } from "../lists/in-name-order";
+import { inNameOrder } from "../lists/names";
 import type { Look } from "../theme/look";
 import { MODE_LOOKS, STATE_LOOKS } from "../vehicles/vehicle-labels";
 

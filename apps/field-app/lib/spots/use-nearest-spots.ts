@@ -1,6 +1,7 @@
 import { metresBetween, type Position } from "@kerbhound/domain/geo";
 import type { Spot } from "@kerbhound/domain/spot";
 
+import { plainLetters } from "../lists/names";
 import { useKeptOrder } from "../lists/use-kept-order";
 
 /** So few fit on a screen or two, and need no search box. */
@@ -11,13 +12,6 @@ function nearestFirst(spots: readonly Spot[], from: Position): Spot[] {
     .map((spot) => ({ spot, metres: metresBetween(from, spot) }))
     .sort((one, other) => one.metres - other.metres)
     .map(({ spot }) => spot);
-}
-
-function plainLetters(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
 }
 
 /** The spots whose names hold every word of `text`: nearest first, and inactive ones last. */
