@@ -22,6 +22,8 @@ export async function startStack(databaseUrl: string) {
     inbox,
     relay,
     info: () => info,
+    // Streets are slow to draw, and only a picture needs them.
+    ...(!process.env.SCREENSHOT_DIR && { tiles: new Map() }),
   });
   return {
     url: frontDoor.url,

@@ -11,24 +11,15 @@ const EVERY_CORE = `--max-workers=${availableParallelism()}`;
 const OUTSIDE_THE_PRODUCT = /^\/(dev|tests)\/|^\/(apps|packages)\/[^/]+\/tests\/|leaflet/;
 const DEV_WORDS = ["devPush", ...Object.values(LOGINS).map(({ email }) => email)];
 
-/** For each platform, the Hermes bytecode and the files that went into it. */
-async function exportBundles(project, platforms) {
-  const folder = await mkdtemp(path.join(tmpdir(), "kerbhound-export-"));
-  const read = (file) => readFile(path.join(folder, file));
-  try {
-    const chosen = platforms.map((platform) => `--platform=${platform}`);
-    await expo(project, ["export", "--output-dir", folder, "--source-maps", EVERY_CORE, ...chosen]);
-    const { fileMetadata } = JSON.parse(await read("metadata.json"));
-    return await Promise.all(
-      platforms.map(async (platform) => {
-        const { bundle } = fileMetadata[platform];
-        const { sources } = JSON.parse(await read(`${bundle}.map`));
-        return { bytecode: await read(bundle), sources };
-      }),
-    );
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+let folder;
+beforeAll(async () => void (folder = await mkdtemp(path.join(tmpdir(), "kerbhound-export-"))));
+afterAll(() => rm(folder, { recursive: true }));
+
+const read = (file) => readFile(path.join(folder, file));
+
+/** The Hermes bytecode, and the files that went into it. */
+async function readBundle(file) {
+  return { bytecode: await read(file), sources: JSON.parse(await read(`${file}.map`)).sources };
 }
 
 function devTraces({ bytecode, sources }) {
@@ -41,15 +32,25 @@ function devTraces({ bytecode, sources }) {
 jest.setTimeout(COLD_EXPORT_MS);
 
 test("the app exports for both systems with no setting, and with nothing of dev/ or tests/", async () => {
-  for (const bundle of await exportBundles(APP, ["ios", "android"])) {
+  await expo(APP, ["export", "--output-dir", folder, "--source-maps", EVERY_CORE]);
+  const { ios, android } = JSON.parse(await read("metadata.json")).fileMetadata;
+  for (const platform of [ios, android]) {
+    const bundle = await readBundle(platform.bundle);
     expect(bundle.sources).toContain("/apps/field-app/lib/services/phone/google-map-surface.tsx");
     expect(devTraces(bundle)).toEqual([]);
   }
 });
 
-test("the phone's dev entry exports, and the same check finds its stand-ins", async () => {
-  const [bundle] = await exportBundles(DEV_PHONE, ["android"]);
-  expect(devTraces(bundle)).toEqual(
+test("the phone's dev entry compiles, and the same check finds its stand-ins", async () => {
+  // As Gradle does it, but from the app's folder, for which Metro has compiled the libraries already.
+  await expo(APP, [
+    ...["export:embed", "--platform=android", "--dev=false", "--bytecode", EVERY_CORE],
+    "--unstable-transform-profile=hermes-stable",
+    `--entry-file=${path.join(DEV_PHONE, "index.tsx")}`,
+    `--bundle-output=${path.join(folder, "dev.hbc")}`,
+    `--sourcemap-output=${path.join(folder, "dev.hbc.map")}`,
+  ]);
+  expect(devTraces(await readBundle("dev.hbc"))).toEqual(
     expect.arrayContaining(["/dev/stand-ins/src/local-push-channel.ts", "devPush"]),
   );
 });

@@ -33,11 +33,12 @@ export interface DevSources {
   info: () => DevInfo;
   inbox: Inbox;
   relay: PushRelay;
+  /** Chicago's by default. */
+  tiles?: Map<string, Buffer>;
 }
 
 /** What the dev entries read, in place of a phone's mail app, push service and map tiles. */
-export function devRoutes({ info, inbox, relay }: DevSources): Router {
-  const tiles = readChicagoTiles();
+export function devRoutes({ info, inbox, relay, tiles = readChicagoTiles() }: DevSources): Router {
   return Router()
     .get("/info", (_request, response) => response.json(info()))
     .get("/mail", (_request, response) =>
