@@ -5,28 +5,39 @@ import { MAX_BATCH_ITEMS, type GatewayBatch } from "@kerbhound/domain/gateway-ba
 import { Injectable } from "@nestjs/common";
 
 import { FleetWriter } from "../../common/fleet-writes/fleet-writer.ts";
-import { ReportsRepository, type DatedReport, type SkippedDevice } from "./reports.repository.ts";
+import { ReportTable } from "./report-table.ts";
+import { ReportsRepository, type SkippedDevice } from "./reports.repository.ts";
 
-interface WaitingReport extends DatedReport {
+interface Arrival {
   batch: GatewayBatch<DeviceReport>;
-  index: number;
+  /** Dates the reports that have no time of their own. */
+  arrivedMs: number;
 }
 
 /** Reports that will share one write. */
 interface Pile {
-  byDevice: Map<string, WaitingReport[]>;
+  arrivals: Arrival[];
+  /** Filled as they arrive, so that the database does not wait for that between writes. */
+  table: ReportTable;
   size: number;
   committed?: Promise<void>;
 }
 
-/** Rejects the reports that cannot be the vehicle's, and gives the rest. */
-function sift(run: WaitingReport[], { fittedAt }: SkippedDevice): WaitingReport[] {
-  return run.filter(({ atMs, batch, index }) => {
-    if (!batch.items.has(index)) return false;
-    if (fittedAt === null) batch.reject(index, "deviceId", DEVICE_FAULTS.unknown);
-    else if (atMs < Date.parse(fittedAt)) batch.reject(index, "at", DEVICE_FAULTS.beforeFitting);
-    return batch.items.has(index);
-  });
+/** Of the skipped devices' reports, rejects those that cannot be a vehicle's, and gives the rest. */
+function sift(arrivals: Arrival[], skipped: SkippedDevice[]): ReportTable {
+  const fittings = new Map(skipped.map(({ deviceId, fittedAt }) => [deviceId, fittedAt]));
+  const rest = new ReportTable();
+  for (const { batch, arrivedMs } of skipped.length > 0 ? arrivals : []) {
+    for (const [index, report] of batch.items) {
+      const fittedAt = fittings.get(report.deviceId);
+      if (fittedAt === undefined) continue;
+      const atMs = report.at ?? arrivedMs;
+      if (fittedAt === null) batch.reject(index, "deviceId", DEVICE_FAULTS.unknown);
+      else if (atMs < Date.parse(fittedAt)) batch.reject(index, "at", DEVICE_FAULTS.beforeFitting);
+      else rest.add(report, atMs);
+    }
+  }
+  return rest;
 }
 
 @Injectable()
@@ -45,21 +56,17 @@ export class ReportIntakeService {
     if (size === 0) return;
     const open = this.openPiles.get(fleetId);
     const pile = open && open.size + size <= MAX_BATCH_ITEMS ? open : this.openPile(fleetId);
-    const nowMs = Date.now();
+    const arrivedMs = Date.now();
     pile.size += size;
-    for (const [index, report] of batch.items) {
-      const waiting = { atMs: report.at ?? nowMs, report, batch, index };
-      const run = pile.byDevice.get(report.deviceId);
-      if (run) run.push(waiting);
-      else pile.byDevice.set(report.deviceId, [waiting]);
-    }
+    pile.arrivals.push({ batch, arrivedMs });
+    batch.items.forEach((report) => pile.table.add(report, report.at ?? arrivedMs));
     await (pile.committed ??= this.storeInTurn(fleetId, pile));
     // Answers bring more batches. With the next write sent first, they are parsed while it runs.
     await setImmediate();
   }
 
   private openPile(fleetId: string): Pile {
-    const pile: Pile = { byDevice: new Map(), size: 0 };
+    const pile: Pile = { arrivals: [], table: new ReportTable(), size: 0 };
     this.openPiles.set(fleetId, pile);
     return pile;
   }
@@ -70,21 +77,14 @@ export class ReportIntakeService {
     };
     const closeAndStore = (): Promise<void> => {
       close();
-      return this.store(fleetId, pile.byDevice);
+      return this.store(fleetId, pile);
     };
     return this.writer
       .inBareTurn(fleetId, "routine", closeAndStore, MAX_BATCH_ITEMS)
       .finally(close);
   }
 
-  private async store(fleetId: string, byDevice: Pile["byDevice"]): Promise<void> {
-    let runs = [...byDevice.values()];
-    // The sort is stable, so of two reports with one time, the later to arrive wins.
-    for (const run of runs) run.sort((left, right) => left.atMs - right.atMs);
-    while (runs.length > 0) {
-      runs = (await this.reports.store(fleetId, runs))
-        .map((skipped) => sift(byDevice.get(skipped.deviceId)!, skipped))
-        .filter((run) => run.length > 0);
-    }
+  private async store(fleetId: string, { arrivals, table }: Pile): Promise<void> {
+    while (!table.isEmpty) table = sift(arrivals, await this.reports.store(fleetId, table));
   }
 }

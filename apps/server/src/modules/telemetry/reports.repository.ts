@@ -1,4 +1,3 @@
-import type { DeviceReport } from "@kerbhound/domain/gateway";
 import { Injectable } from "@nestjs/common";
 
 import { binaryArray } from "../../common/database/binary-array.ts";
@@ -6,11 +5,7 @@ import { Postgres } from "../../common/database/postgres.ts";
 import { unplanned } from "../../common/database/unplanned.ts";
 import { NEXT_STAMP } from "../../common/fleet-writes/fleet-counter.repository.ts";
 import { READINGS } from "./readings.ts";
-
-export interface DatedReport {
-  atMs: number;
-  report: DeviceReport;
-}
+import type { ReportTable } from "./report-table.ts";
 
 export interface SkippedDevice {
   deviceId: string;
@@ -60,37 +55,14 @@ const STORE_REPORTS = {
     WHERE (SELECT count(*) FROM stored) < cardinality($2::text[])`,
 };
 
-/** The newest of each reading, by column. Most columns have nothing to say, and are left out. */
-function tabulate(runs: DatedReport[][]): Record<string, unknown[]> {
-  const lastMs = runs.map((run) => run.at(-1)!.atMs);
-  const table: Record<string, unknown[]> = {
-    device_id: runs.map((run) => run[0]!.report.deviceId),
-    first_at: runs.map((run) => run[0]!.atMs),
-    last_at: lastMs,
-  };
-  for (const { time, columns } of READINGS) {
-    const lead = columns[0].field;
-    const hasReading = ({ report }: DatedReport): boolean => report[lead] != null;
-    const newest = runs.map((run) => run.findLast(hasReading));
-    if (!newest.some(Boolean)) continue;
-    for (const { field, name } of columns) table[name] = newest.map((one) => one?.report[field]);
-    const hasOwnTimes = newest.some((one, row) => one && one.atMs !== lastMs[row]);
-    if (hasOwnTimes) table[time] = newest.map((one) => one?.atMs);
-  }
-  return table;
-}
-
 @Injectable()
 export class ReportsRepository {
   constructor(private readonly postgres: Postgres) {}
 
-  /**
-   * Stores the newest value of each reading, in one UPDATE. Each run is one device's reports,
-   * oldest first. A run is skipped whole if its device is unknown, or was fitted after it began.
-   */
-  store(fleetId: string, runs: DatedReport[][]): Promise<SkippedDevice[]> {
-    const table = tabulate(runs);
-    // Beside longer arrays, an empty one unnests to nulls.
+  /** One UPDATE. A row is skipped if its device is unknown, or was fitted after its first report. */
+  store(fleetId: string, reports: ReportTable): Promise<SkippedDevice[]> {
+    const table = reports.columns();
+    // Beside longer arrays, a short one unnests to nulls.
     const arrays = SENT_COLUMNS.map(({ name, type }) => {
       const cells = table[name] ?? [];
       return type === "text" ? cells : binaryArray(type, cells);
