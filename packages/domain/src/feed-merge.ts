@@ -40,12 +40,16 @@ function aged(
   offlineAfterMin: number,
 ): LiveVehicle[] {
   const onlineSinceMs = onlineSince(nowMs, offlineAfterMin);
-  return vehicles.map((vehicle) => {
+  // A plain loop, since without a JIT a call for each vehicle costs more than its test.
+  const now = vehicles.slice();
+  for (let place = 0, count = now.length; place < count; place++) {
+    const vehicle = now[place]!;
     // Most are available, which only silence can end, so they are spared the whole rule.
-    if (vehicle.state === "available" && vehicle.lastSeenMs! >= onlineSinceMs) return vehicle;
+    if (vehicle.state === "available" && vehicle.lastSeenMs! >= onlineSinceMs) continue;
     const state = deriveState(vehicle, nowMs, offlineAfterMin);
-    return state === vehicle.state ? vehicle : { ...vehicle, state };
-  });
+    if (state !== vehicle.state) now[place] = { ...vehicle, state };
+  }
+  return now;
 }
 
 /** Where a key is or belongs. Keys count up from 1, so it is seldom far before `key - 1`. */

@@ -83,19 +83,22 @@ export interface FilteredFleet {
 
 export function filterFleet(fleet: LiveFleet, filters: VehicleFilters): FilteredFleet {
   const { vehicles, batteryLowPct } = fleet;
-  const matches = vehicles.filter(filterTest(fleet, filters));
+  const passes = filterTest(fleet, filters);
+  let lowBatteryCount = 0;
+  let flaggedCount = 0;
+  const matches = vehicles.filter((vehicle) => {
+    if (!passes(vehicle)) return false;
+    if (isLowBattery(vehicle.batteryPct, batteryLowPct)) lowBatteryCount++;
+    if (vehicle.flags.length > 0) flaggedCount++;
+    return true;
+  });
   const isWholeFleet = !hasFilters(filters);
   const counted = filters.modes.includes("retired")
     ? vehicles
     : isWholeFleet
       ? matches
       : vehicles.filter(isInService);
-  let lowBatteryCount = 0;
-  let flaggedCount = 0;
-  matches.forEach(({ batteryPct, flags }) => {
-    if (isLowBattery(batteryPct, batteryLowPct)) lowBatteryCount++;
-    if (flags.length > 0) flaggedCount++;
-  });
+
   return { matches, total: counted.length, lowBatteryCount, flaggedCount };
 }
 
