@@ -1,9 +1,10 @@
-import { addTask } from "../../apps/server/tests/support/task-samples.ts";
+import { addTask, samplePhoto } from "../../apps/server/tests/support/task-samples.ts";
 import { expectAccessible } from "./support/access-check.ts";
 import { provoke } from "./support/findings.ts";
 import { expect, near, test } from "./support/fixtures.ts";
 import { SMALLEST_PHONE } from "./support/photograph.ts";
 import { button, dialog, heading, shown, tab } from "./support/screen.ts";
+import { photoOn, taskFor } from "./support/task-screens.ts";
 
 test.use({ viewport: SMALLEST_PHONE });
 
@@ -85,6 +86,26 @@ for (const [name, [link, text]] of Object.entries(SCREENS)) {
   });
 }
 
+test("a fleet that loads slowly once the network is back is not said to have failed", async ({
+  page,
+  context,
+  fleet,
+  signIn,
+}) => {
+  const fail = await holdCalls(page, /\/vehicles\/feed/);
+  await signIn(fleet.operator);
+  fail();
+  await expect(fault(page)).toBeVisible();
+  await context.setOffline(true);
+  await page.unrouteAll();
+  await expect(shown(page, "Not saved on this phone")).toBeVisible();
+
+  await holdCalls(page, /\/vehicles\/feed/);
+  await context.setOffline(false);
+  await expect(skeleton(page)).toBeVisible();
+  await expect(page.getByRole("alert")).toBeHidden();
+});
+
 test("each screen of a new fleet says why it is empty", async ({ page, fleet, signIn }) => {
   await signIn(fleet.supervisor);
   for (const [name, title, ...controls] of [
@@ -131,4 +152,18 @@ test("a list of vehicles that the fleet has not loaded for says so", async ({
 
   await page.unrouteAll();
   await expect(shown(dialog(page), "V-0001")).toBeVisible();
+});
+
+test("a photo that does not load is named, and comes with Retry", async ({
+  page,
+  fleet,
+  signIn,
+}) => {
+  const task = await taskFor(fleet, {}, { status: "done", photo: await samplePhoto() });
+  (await holdCalls(page, /\/photo$/))();
+  await signIn(fleet.operator, `/tasks/${task.id}`);
+  await expect(page.getByRole("alert")).toContainText("The photo did not load.");
+  await page.unrouteAll();
+  await button(page, "Retry").tap();
+  await expect(photoOn(page)).toBeVisible();
 });

@@ -192,4 +192,10 @@ test("notes outlast an app that is ended while a photo is being picked", async (
     .toContain("Stem is cracked");
   await page.reload();
   await expect(notes).toHaveValue("Stem is cracked");
+
+  const other = await taskFor(fleet, {}, IN_PROGRESS);
+  await page.goto("/tasks");
+  await complete(page, other, { photo: true });
+  await button(page, `Complete: ${task.title}`).click();
+  await expect(notes).toHaveValue("Stem is cracked");
 });

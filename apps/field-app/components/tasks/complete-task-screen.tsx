@@ -68,9 +68,9 @@ function CompletionForm({ task, kept }: { task: Task; kept: TaskCompletion }): R
   );
   useEffect(() => {
     if (!queued) return;
-    forgetInterrupted(services);
+    forgetInterrupted(services, task.id);
     goToTasks();
-  }, [queued, services]);
+  }, [queued, services, task.id]);
 
   return (
     <DetailScreen

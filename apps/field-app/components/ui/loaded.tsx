@@ -17,11 +17,13 @@ const WILL_LOAD = "It will load when you are back online.";
 
 /** What stands in for data that has not come: a skeleton, or the reason and a way to try again. */
 export function NotLoaded({ query, shape }: { query: Loadable<unknown>; shape: Shape }): ReactNode {
+  const offline = useOffline();
   // A query forgets its error at each new try, which would take Retry from under the finger.
-  const [error, setError] = useState(query.error);
-  if (query.error && query.error !== error) setError(query.error);
+  const [lastError, setLastError] = useState(query.error);
+  const error = offline ? null : (query.error ?? lastError);
+  if (error !== lastError) setLastError(error);
 
-  if (useOffline()) {
+  if (offline) {
     return shape === "part" ? (
       <Notice tone="neutral" icon="cloud-offline" message={UNSAVED} note={WILL_LOAD} />
     ) : (

@@ -10,36 +10,39 @@ import { refusedEntries } from "./shown-task";
 import type { TaskQueue } from "./task-queue";
 import { useTaskQueue } from "./use-task-queue";
 
-const INTERRUPTED_KEY = cacheKey("interrupted-completion");
-const interruptedSchema = z.object({
-  taskId: z.string(),
-  notes: z.string(),
-  photo: z.string().nullable(),
-});
+/** Names the task that the picker was last opened for, and so whose a recovered photo is. */
+const PICKED_FOR_KEY = cacheKey("picked-for");
+const interruptedSchema = z.object({ notes: z.string(), photo: z.string().nullable() });
 
-export function forgetInterrupted({ storage }: Services): void {
-  save(storage, INTERRUPTED_KEY, null);
+function interruptedKey(taskId: string): string {
+  return cacheKey(`interrupted-completion/${taskId}`);
+}
+
+export function forgetInterrupted({ storage }: Services, taskId: string): void {
+  save(storage, interruptedKey(taskId), null);
 }
 
 /** Android may end the app while its camera is open, so the notes wait on disk meanwhile. */
 export function pickKeepingNotes(
   services: Services,
   source: PhotoSource,
-  typed: { taskId: string; notes: string },
+  { taskId, notes }: { taskId: string; notes: string },
 ): Promise<string | null> {
-  save(services.storage, INTERRUPTED_KEY, { ...typed, photo: null });
-  return services.photos.pick(source).finally(() => forgetInterrupted(services));
+  save(services.storage, PICKED_FOR_KEY, taskId);
+  save(services.storage, interruptedKey(taskId), { notes, photo: null });
+  return services.photos.pick(source).finally(() => forgetInterrupted(services, taskId));
 }
 
 async function readInterrupted(
   { storage, photos }: Services,
   taskId: string,
 ): Promise<TaskCompletion | undefined> {
-  const saved = await readSaved(storage, INTERRUPTED_KEY, interruptedSchema);
-  if (saved?.taskId !== taskId) return undefined;
-  const photo = saved.photo ?? (await photos.recover().catch(() => null));
-  save(storage, INTERRUPTED_KEY, { ...saved, photo });
-  return { notes: saved.notes, photo };
+  const saved = await readSaved(storage, interruptedKey(taskId), interruptedSchema);
+  if (!saved || saved.photo) return saved;
+  if ((await readSaved(storage, PICKED_FOR_KEY, z.string())) !== taskId) return saved;
+  const recovered = { ...saved, photo: await photos.recover().catch(() => null) };
+  save(storage, interruptedKey(taskId), recovered);
+  return recovered;
 }
 
 async function readRefused(queue: TaskQueue, taskId: string): Promise<TaskCompletion> {
