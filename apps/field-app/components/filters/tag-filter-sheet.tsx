@@ -1,6 +1,6 @@
 import { normaliseTag } from "@kerbhound/domain/tags";
 import { countValues } from "@kerbhound/domain/vehicle-filters";
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 
 import { changeFilters } from "../../lib/filters/filter-store";
 import { countOf } from "../../lib/format/quantities";
@@ -15,8 +15,14 @@ const FEW_ENOUGH_TO_SCAN = 8;
 
 export function TagFilterSheet({ fleet, filters, ...sheet }: FilterSheetProps): ReactNode {
   const [typed, setTyped] = useState("");
-  const counts = countValues(fleet, { ...filters, ...NO_TAG_FILTER }, ({ tags }) => tags);
-  const allTags = inNameOrder([...counts.keys(), ...filters.tags, ...filters.withoutTags]);
+  const counts = useMemo(
+    () => countValues(fleet, { ...filters, ...NO_TAG_FILTER }, ({ tags }) => tags),
+    [fleet, filters],
+  );
+  const allTags = useMemo(
+    () => inNameOrder([...counts.keys(), ...filters.tags, ...filters.withoutTags]),
+    [counts, filters],
+  );
   const sought = normaliseTag(typed);
   const tags = allTags.filter((tag) => tag.includes(sought));
   return (

@@ -17,7 +17,7 @@ import { BlankSlate } from "../ui/blank-slate";
 import { CardSlice } from "../ui/card";
 import { FactRow } from "../ui/fact-row";
 import { Column } from "../ui/layout";
-import { NotLoaded, RefreshFailure } from "../ui/loaded";
+import { Loaded } from "../ui/loaded";
 import { LongList } from "../ui/long-list";
 import { DetailScreen } from "../ui/screen";
 import { Segments } from "../ui/segments";
@@ -65,18 +65,17 @@ export function JobHistoryScreen(): ReactNode {
         ListHeaderComponent={
           <Column gap={10} style={styles.header}>
             <Segments options={SCOPES} value={scope} onChange={setScope} />
-            {jobs ? (
-              <RefreshFailure query={history} />
-            ) : (
-              <NotLoaded key={scope} query={history} shape="rows" />
-            )}
-            {jobs?.length === 0 && (
-              <BlankSlate
-                icon="flash-outline"
-                title="No jobs yet"
-                message="Select vehicles on the map or in the list, then open Actions."
-              />
-            )}
+            <Loaded key={scope} query={history} shape="rows">
+              {() =>
+                jobs?.length === 0 && (
+                  <BlankSlate
+                    icon="flash-outline"
+                    title="No jobs yet"
+                    message="Select vehicles on the map or in the list, then open Actions."
+                  />
+                )
+              }
+            </Loaded>
           </Column>
         }
       />

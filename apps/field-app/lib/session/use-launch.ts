@@ -23,7 +23,6 @@ export function useLaunch(): boolean {
     void Promise.allSettled([
       loadFonts(),
       restoreSession(services),
-      resumeSignOut(services),
       remember(storage, "preferences", usePreferencesStore, preferencesSchema),
       remember(storage, "clock", useClockStore, z.object({ offsetMs: z.number() })),
       remember(storage, cacheKey("filters"), useFilterStore, savedFiltersSchema),
@@ -32,6 +31,8 @@ export function useLaunch(): boolean {
     ]).then(() => {
       setLaunched(true);
       hideSplash();
+      // If the keychain cannot be read now, the next launch tries again.
+      resumeSignOut(services).catch(() => {});
     });
     return network.watch((networkConnected) => useConnectionStore.setState({ networkConnected }));
   }, [services]);

@@ -1,5 +1,6 @@
 import { metresBetween, type Position } from "@kerbhound/domain/geo";
 import type { Spot } from "@kerbhound/domain/spot";
+import { useMemo } from "react";
 
 import { plainLetters } from "../lists/names";
 import { useKeptOrder } from "../lists/use-kept-order";
@@ -22,11 +23,11 @@ export function useNearestSpots(
   /** A change orders them afresh, which the user's own steps do not. */
   visit: number = 0,
 ): Spot[] {
-  const sorted = from ? nearestFirst(spots, from) : spots;
-  const ordered = useKeptOrder(
-    [...sorted.filter(({ active }) => active), ...sorted.filter(({ active }) => !active)],
-    `${visit} ${from !== null}`,
-  );
+  const ranked = useMemo(() => {
+    const sorted = from ? nearestFirst(spots, from) : spots;
+    return [...sorted.filter(({ active }) => active), ...sorted.filter(({ active }) => !active)];
+  }, [spots, from]);
+  const ordered = useKeptOrder(ranked, `${visit} ${from !== null}`);
   const words = plainLetters(text).match(/\S+/g);
   if (!words) return ordered;
   return ordered.filter(({ name }) => words.every((word) => plainLetters(name).includes(word)));

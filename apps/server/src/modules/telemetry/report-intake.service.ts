@@ -27,7 +27,8 @@ interface Pile {
 function sift(arrivals: Arrival[], skipped: SkippedDevice[]): ReportTable {
   const fittings = new Map(skipped.map(({ deviceId, fittedAt }) => [deviceId, fittedAt]));
   const rest = new ReportTable();
-  for (const { batch, arrivedMs } of skipped.length > 0 ? arrivals : []) {
+  if (skipped.length === 0) return rest;
+  for (const { batch, arrivedMs } of arrivals) {
     for (const [index, report] of batch.items) {
       const fittedAt = fittings.get(report.deviceId);
       if (fittedAt === undefined) continue;
