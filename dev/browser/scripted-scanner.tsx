@@ -37,6 +37,8 @@ export function ScriptedScanner({ torchOn, onScan }: CodeScannerProps): ReactNod
           value={text}
           onChangeText={setText}
           onSubmitEditing={scanTyped}
+          // The blur comes on a timer, and would take the next code's Enter.
+          blurOnSubmit={false}
         />
         <Column style={styles.besideTorch}>
           <Button label="Scan the next vehicle" icon="qr-code-outline" onPress={scanNext} />
